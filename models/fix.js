@@ -1,0 +1,32 @@
+import { roundAsPrinted } from '../utils/coordinates';
+import { MINUTE, SECOND, isRecent } from '../utils/time';
+
+// A fix is { lat, lng, accuracyM, altitudeM, mocked, coarse, at }.
+
+export const FIX_MAX_AGE = 30 * SECOND;
+export const FIX_WAIT = 3 * SECOND;
+// Phones deliver only a few coarse fixes an hour.
+const COARSE_FIX_MAX_AGE = 20 * MINUTE;
+const GOOD_FIX_HOLD = 10 * SECOND;
+const POOR_ACCURACY_M = 100;
+
+export const isPoor = (fix) => fix.accuracyM > POOR_ACCURACY_M;
+
+export function isFresh(fix, now) {
+  return fix != null && isRecent(fix.at, now, fix.coarse ? COARSE_FIX_MAX_AGE : FIX_MAX_AGE);
+}
+
+/** Whether a fix that just arrived should take the place of the current one. */
+export function replaces(next, current, now) {
+  if (!isFresh(next, now)) return false;
+  if (!isFresh(current, now)) return true;
+  if (next.at < current.at) return false;
+  const isWorse = isPoor(next) && next.accuracyM > current.accuracyM;
+  return !(isWorse && isRecent(current.at, now, GOOD_FIX_HOLD));
+}
+
+/** What may be kept of a fix when the user allows only an approximate location. */
+export function coarsen(fix) {
+  const coarse = { ...fix, coarse: true, altitudeM: null };
+  return { ...coarse, ...roundAsPrinted(coarse) };
+}

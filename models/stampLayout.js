@@ -1,0 +1,70 @@
+import sumBy from 'lodash/sumBy';
+import countLines from '../utils/countLines';
+
+// Every length is a fraction of the picture's short side, so that the preview and the photo wrap
+// at the same words.
+const FONT_SIZES = { S: 0.022, M: 0.028, L: 0.034 };
+const MARGIN = 0.025;
+const MAX_EXTENT = 1 - 2 * MARGIN;
+
+// These are in ems.
+const LINE_HEIGHT = 1.35;
+const PADDING_X = 0.7;
+const PADDING_Y = 0.4;
+const RULE = 0.07;
+
+/** The most that the block can be high at this font size. */
+function tallestHeight({ rows }, fontSize) {
+  const ems = MAX_EXTENT / fontSize - 2 * PADDING_X;
+  const lines = sumBy(rows, ({ text }) => countLines(text, ems));
+  // Measured rows and typed text are padded apart.
+  return (lines * LINE_HEIGHT + 4 * PADDING_Y + RULE) * fontSize;
+}
+
+/** The chosen size, or the nearest smaller one at which nothing is cut off. */
+function fittingFontSize(stamp) {
+  let fontSize = FONT_SIZES[stamp.textSize];
+  while (tallestHeight(stamp, fontSize) > MAX_EXTENT) fontSize *= 0.97;
+  return fontSize;
+}
+
+/** The block's lengths on a picture with this short side. */
+export function stampMetrics(stamp, shortSide) {
+  const fontSize = fittingFontSize(stamp) * shortSide;
+  return {
+    fontSize,
+    lineHeight: LINE_HEIGHT * fontSize,
+    paddingX: PADDING_X * fontSize,
+    paddingY: PADDING_Y * fontSize,
+    rule: RULE * fontSize,
+    margin: MARGIN * shortSide,
+    maxWidth: MAX_EXTENT * shortSide,
+  };
+}
+
+/** The largest short side to draw for, when only `frame` of the picture is free for the block. */
+export function largestShortSide(stamp, frame) {
+  const height = tallestHeight(stamp, fittingFontSize(stamp)) + 2 * MARGIN;
+  return Math.min(frame.width, frame.height / height);
+}
+
+/** How far the block can move. `posX` and `posY` are fractions of this. */
+export function freeTravel(frame, block, margin) {
+  'worklet';
+  return {
+    x: Math.max(0, frame.width - 2 * margin - block.width),
+    y: Math.max(0, frame.height - 2 * margin - block.height),
+  };
+}
+
+export function blockOffset({ posX, posY }, travel, margin) {
+  'worklet';
+  return { x: margin + posX * travel.x, y: margin + posY * travel.y };
+}
+
+export function draggedPosition({ posX, posY }, movement, travel) {
+  'worklet';
+  const along = (start, distance, room) =>
+    room < 1 ? start : Math.min(1, Math.max(0, start + distance / room));
+  return { posX: along(posX, movement.x, travel.x), posY: along(posY, movement.y, travel.y) };
+}

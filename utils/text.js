@@ -1,0 +1,36 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
+// Control codes, direction overrides, zero-width spaces and halves of an emoji.
+const UNPRINTABLE =
+  /[\0-\x08\x0e-\x1f\x7f-\x9f\u200b\u202a-\u202e\u2066-\u2069\ufeff\ufffe\uffff\ud800-\udfff]/gu;
+// One character can carry any number of accents, so the stored length needs its own bound.
+const MAX_UNITS_PER_CHARACTER = 4;
+
+/** Counts as a reader does: an emoji or a Hangul syllable is one character. */
+export const countCharacters = countGraphemes;
+
+/**
+ * What a text field keeps of typed or pasted text. Ordinary typing comes back unchanged, because
+ * rewriting a field in the middle of a syllable breaks Hangul input.
+ */
+export function limitText(text, limit, { multiline = false } = {}) {
+  const printable = text
+    .replace(LINE_BREAK, multiline ? '\n' : ' ')
+    .replace(/\t/g, ' ')
+    .replace(UNPRINTABLE, '')
+    .normalize('NFC');
+
+  let kept = '';
+  let count = 0;
+  for (const character of splitGraphemes(printable)) {
+    if (count === limit || kept.length + character.length > limit * MAX_UNITS_PER_CHARACTER) break;
+    kept += character;
+    count += 1;
+  }
+  return kept;
+}
+
+export function tidySpaces(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}
