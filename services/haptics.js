@@ -1,0 +1,5 @@
+import * as Haptics from 'expo-haptics';
+
+export default function hapticTick() {
+  return Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+}
