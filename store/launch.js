@@ -1,0 +1,59 @@
+import isPlainObject from 'lodash/isPlainObject';
+import { isCache } from '../models/placeCache';
+import { restoreSettings } from '../models/settings';
+import { DAMAGED, FORMAT_VERSION } from './database';
+import { launchChanged, localeRead, refreshPermissions } from './device';
+import { warned } from './notices';
+import { openPages } from './photos';
+import { cachesRestored } from './readings';
+import restoreShots from './restoreShots';
+import { settingsChanged } from './settings';
+
+function loadSettings() {
+  return async (dispatch, getState, { database }) => {
+    const stored = await database.read('settings', isPlainObject);
+    const { settings, damaged } = restoreSettings(isPlainObject(stored) ? stored : {});
+    dispatch(settingsChanged(settings));
+    if (damaged || stored === DAMAGED) {
+      dispatch(warned('notices.settingsDamaged', 'notices.settingsDamagedHint'));
+    }
+  };
+}
+
+function loadCaches() {
+  return async (dispatch, getState, { database }) => {
+    // A cache that can't be read simply fills again.
+    async function read(key) {
+      const cache = await database.read(key, isCache).catch(() => DAMAGED);
+      return Array.isArray(cache) ? cache : [];
+    }
+    const [address, weather] = await Promise.all([read('addresses'), read('weather')]);
+    dispatch(cachesRestored({ address, weather }));
+  };
+}
+
+/** Loads what the camera needs. The work is the same for a library of any size. */
+export default function launch() {
+  return async (dispatch, getState, { database, locale }) => {
+    dispatch(localeRead(locale.read()));
+    try {
+      const version = await database.read('format', Number.isInteger);
+      if (version !== DAMAGED && version > FORMAT_VERSION) {
+        dispatch(launchChanged('newerData'));
+        return;
+      }
+      if (version !== FORMAT_VERSION) await database.write('format', FORMAT_VERSION);
+
+      const [keys] = await Promise.all([
+        database.keys(),
+        dispatch(loadSettings()),
+        dispatch(loadCaches()),
+        dispatch(refreshPermissions()),
+      ]);
+      await Promise.all([dispatch(openPages(keys)), dispatch(restoreShots(keys))]);
+      dispatch(launchChanged('ready'));
+    } catch {
+      dispatch(launchChanged('unreadable'));
+    }
+  };
+}

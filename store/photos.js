@@ -1,0 +1,140 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { groupByDay } from '../models/gallery';
+import { PAGE_SIZE, isPage } from '../models/photo';
+import { DAMAGED, PAGE_PREFIX, suffixesOf } from './database';
+
+// Two, so that the gallery opens full and a resumed shot finds a record that it already wrote.
+const PAGES_AT_LAUNCH = 2;
+const MAX_PAGES_AT_ONCE = 50;
+
+/** Photo records, in the numbered pages in which they are stored. */
+const slice = createSlice({
+  name: 'photos',
+  initialState: {
+    pages: {},
+    lastPage: 0,
+    // Page numbers, newest first.
+    unloaded: [],
+    unreadable: [],
+  },
+  reducers: {
+    pagesListed(state, { payload: numbers }) {
+      state.unloaded = numbers;
+      state.lastPage = numbers[0] ?? 0;
+    },
+    pagesRead(state, { payload: pages }) {
+      for (const { number, photos } of pages) {
+        if (photos) state.pages[number] = photos;
+        else state.unreadable.push(number);
+      }
+      state.unloaded = state.unloaded.slice(pages.length);
+    },
+    pageWritten(state, { payload: { number, photos } }) {
+      state.pages[number] = photos;
+      state.lastPage = Math.max(state.lastPage, number);
+    },
+  },
+});
+
+const { pagesListed, pagesRead, pageWritten } = slice.actions;
+export default slice.reducer;
+
+const selectPages = (state) => state.photos.pages;
+
+export const selectAllLoaded = (state) => state.photos.unloaded.length === 0;
+export const selectHasUnreadable = (state) => state.photos.unreadable.length > 0;
+
+export const selectDays = createSelector([selectPages], (pages) =>
+  groupByDay(Object.values(pages).flat()),
+);
+
+export const selectLatestPhoto = createSelector([selectPages], (pages) =>
+  Object.values(pages)
+    .findLast((photos) => photos.length > 0)
+    ?.at(-1),
+);
+
+async function readPage(number, database) {
+  const photos = await database.read(PAGE_PREFIX + number, isPage).catch(() => DAMAGED);
+  // Frozen here, so that the reducer does not walk every record to freeze it.
+  return { number, photos: Array.isArray(photos) ? Object.freeze(photos) : null };
+}
+
+function loadPages(count) {
+  return (dispatch, getState, { database }) =>
+    database.exclusively(async () => {
+      const numbers = getState().photos.unloaded.slice(0, count);
+      dispatch(pagesRead(await Promise.all(numbers.map((number) => readPage(number, database)))));
+    });
+}
+
+export function openPages(keys) {
+  return (dispatch) => {
+    const numbers = suffixesOf(keys, PAGE_PREFIX).map(Number);
+    dispatch(pagesListed(numbers.sort((a, b) => b - a)));
+    return dispatch(loadPages(PAGES_AT_LAUNCH));
+  };
+}
+
+/** Loads the older pages in growing batches, so that the first come soon and the grid stays live. */
+export function loadAllPhotos() {
+  return async (dispatch, getState) => {
+    for (let count = 5; !selectAllLoaded(getState()); count *= 2) {
+      await dispatch(loadPages(Math.min(count, MAX_PAGES_AT_ONCE)));
+    }
+  };
+}
+
+/** The state changes only after the write, so the screens never show what is not stored. */
+function writePage(number, photos) {
+  return async (dispatch, getState, { database }) => {
+    const key = PAGE_PREFIX + number;
+    await (photos.length > 0 ? database.write(key, photos) : database.remove(key));
+    dispatch(pageWritten({ number, photos: Object.freeze(photos) }));
+  };
+}
+
+/** Appends a record to the last page, unless it was already added before a kill. */
+export function addPhoto(photo) {
+  return (dispatch, getState, { database }) =>
+    database.exclusively(async () => {
+      const { pages, lastPage } = getState().photos;
+      const recent = Object.values(pages).slice(-PAGES_AT_LAUNCH).flat();
+      if (recent.some(({ id }) => id === photo.id)) return;
+
+      // An unreadable page is not among `pages`, so it is never written over.
+      const hasRoom = lastPage in pages && pages[lastPage].length < PAGE_SIZE;
+      if (hasRoom) await dispatch(writePage(lastPage, [...pages[lastPage], photo]));
+      else await dispatch(writePage(lastPage + 1, [photo]));
+    });
+}
+
+/**
+ * Replaces each of these records with `change(record)`, or drops it if that is null.
+ * Resolves to the records whose page could not be written.
+ */
+function rewritePhotos(photos, change) {
+  return async (dispatch, getState, { database }) => {
+    const ids = new Set(photos.map(({ id }) => id));
+    const isChosen = ({ id }) => ids.has(id);
+    const left = [];
+
+    async function rewrite(number) {
+      const page = selectPages(getState())[number];
+      if (!page.some(isChosen)) return;
+      const changed = page.map((photo) => (isChosen(photo) ? change(photo) : photo));
+      try {
+        await dispatch(writePage(number, changed.filter(Boolean)));
+      } catch {
+        left.push(...page.filter(isChosen));
+      }
+    }
+
+    for (const number of Object.keys(selectPages(getState())).map(Number)) {
+      await database.exclusively(() => rewrite(number));
+    }
+    return left;
+  };
+}
+
+export const removeRecords = (photos) => rewritePhotos(photos, () => null);
