@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useDispatch, useSelector } from 'react-redux';
+import composeStamp from '../../fields/composeStamp';
+import useLiveReadings from '../../hooks/useLiveReadings';
+import useStampDrag from '../../hooks/useStampDrag';
+import useT from '../../hooks/useT';
+import { largestShortSide, stampMetrics } from '../../models/stampLayout';
+import { selectStampSettings, settingsChanged } from '../../store/settings';
+import { overlayColors } from '../../theme';
+import { uprightSize } from '../../utils/turn';
+import StampBlock from '../stamp/StampBlock';
+
+const CORNERS = {
+  topLeft: { posX: 0, posY: 0 },
+  topRight: { posX: 1, posY: 0 },
+  bottomLeft: { posX: 0, posY: 1 },
+  bottomRight: { posX: 1, posY: 1 },
+};
+
+/** The stamp over the preview, upright however the phone is turned, and kept inside `area`. */
+export default function LiveStamp({ area, pictureShortSide, turn, camera }) {
+  const t = useT();
+  const dispatch = useDispatch();
+  const settings = useSelector(selectStampSettings);
+  const stamp = composeStamp({ readings: useLiveReadings(camera), settings });
+
+  const frame = uprightSize(area, turn);
+  const metrics = stampMetrics(stamp, Math.min(pictureShortSide, largestShortSide(stamp, frame)));
+  const moveTo = (position) => dispatch(settingsChanged(position));
+  const { posX, posY } = settings;
+  const drag = useStampDrag({ frame, margin: metrics.margin, turn, posX, posY, onRelease: moveTo });
+
+  // A keyboard can leave no room at all.
+  if (stamp.rows.length === 0 || metrics.fontSize < 1) return null;
+
+  const turnedFrame = {
+    ...frame,
+    left: area.x + (area.width - frame.width) / 2,
+    top: area.y + (area.height - frame.height) / 2,
+    transform: [{ rotate: `${-turn}deg` }],
+  };
+
+  return (
+    <View style={[styles.frame, turnedFrame]}>
+      <GestureDetector gesture={drag.gesture}>
+        <Animated.View
+          accessible
+          role="img"
+          aria-label={t('camera.stamp', { text: stamp.rows.map(({ text }) => text).join('; ') })}
+          accessibilityActions={Object.keys(CORNERS).map((name) => ({
+            name,
+            label: t(`camera.corners.${name}`),
+          }))}
+          onAccessibilityAction={({ nativeEvent }) => moveTo(CORNERS[nativeEvent.actionName])}
+          onLayout={drag.onLayout}
+          style={[styles.block, drag.blockStyle]}
+        >
+          <StampBlock stamp={stamp} metrics={metrics} />
+          <Animated.View style={[StyleSheet.absoluteFill, styles.outline, drag.outlineStyle]} />
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', pointerEvents: 'box-none' },
+  block: { alignSelf: 'flex-start' },
+  outline: { borderWidth: 2, borderColor: overlayColors.accent, pointerEvents: 'none' },
+});

@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useLayout from '../../hooks/useLayout';
+import { columnsFor, gridRows } from '../../models/gallery';
+import { space } from '../../theme';
+import DayHeading from './DayHeading';
+import PhotoTile from './PhotoTile';
+
+const GAP = space.xs;
+const EDGE = space.s;
+// New photos arrive at the top, where they should be seen and not scrolled past.
+const STAY_AT_TOP = { disabled: true };
+
+const keyOf = (row) => row.key;
+const typeOf = (row) => row.type;
+
+export default function PhotoGrid({ days, header, footer, onOpen }) {
+  const [rect, onLayout] = useLayout();
+  const width = rect?.width ?? 0;
+  const columns = columnsFor(width);
+  const side = (width - 2 * EDGE - (columns - 1) * GAP) / columns;
+  const rows = useMemo(() => gridRows(days, columns), [days, columns]);
+
+  function renderRow({ item: { type, day, photos } }) {
+    if (type === 'heading') return <DayHeading day={day} photos={photos} />;
+    return (
+      <View style={styles.tiles}>
+        {/* Keyed by column, so that the list can recycle the tiles with their row. */}
+        {photos.map((photo, column) => (
+          <PhotoTile key={column} photo={photo} side={side} onOpen={onOpen} />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.grid} onLayout={onLayout}>
+      {rect && (
+        <FlashList
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          maintainVisibleContentPosition={STAY_AT_TOP}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  tiles: { flexDirection: 'row', gap: GAP, paddingHorizontal: EDGE, paddingBottom: GAP },
+});
