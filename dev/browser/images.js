@@ -1,0 +1,45 @@
+import { Image } from 'expo-image';
+import uniqueId from 'lodash/uniqueId';
+import takeRealSnapshot from '../../services/snapshot';
+import { getConditions } from '../conditions';
+import { blobAt, files, putBlob, urlOf } from './disk';
+
+function canvasOf(bitmap, { width, height } = bitmap) {
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  return canvas;
+}
+
+const toJpeg = (canvas, quality) => canvas.convertToBlob({ type: 'image/jpeg', quality });
+
+/** An image that expo-image can show. The browser applies the EXIF orientation by itself. */
+async function imageOf(blob) {
+  const url = URL.createObjectURL(blob);
+  const image = await Image.loadAsync(url).finally(() => URL.revokeObjectURL(url));
+  return Object.assign(image, { blob, release: () => URL.revokeObjectURL(image.uri) });
+}
+
+export const images = {
+  sourceOf: (uri) => urlOf(uri),
+  open: async (uri) => imageOf(blobAt(uri)),
+  async resize({ blob }, size) {
+    return imageOf(await toJpeg(canvasOf(await createImageBitmap(blob), size), 1));
+  },
+  async averageColor(uri) {
+    const dot = canvasOf(await createImageBitmap(blobAt(uri)), { width: 1, height: 1 });
+    return [...dot.getContext('2d').getImageData(0, 0, 1, 1).data.slice(0, 3)];
+  },
+};
+
+/** The real view-shot, with its result put in a file and spoilt if the conditions say so. */
+export async function takeSnapshot(view) {
+  const { snapshot } = getConditions();
+  if (snapshot === 'blank') view.querySelector('img').style.display = 'none';
+  const whole = await (await fetch((await takeRealSnapshot(view)).uri)).blob();
+  const blob = snapshot === 'cutOff' ? whole.slice(0, whole.size / 2) : whole;
+  const uri = await putBlob(`cache://snapshots/${uniqueId()}.jpg`, blob);
+  return { uri, release: () => files.remove(uri) };
+}

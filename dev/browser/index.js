@@ -1,0 +1,26 @@
+import CameraView from './CameraView';
+import installControls from './controls';
+import device from './device';
+import { files, openDisk, storage } from './disk';
+import { images, takeSnapshot } from './images';
+import { library, shareFiles } from './library';
+import showPanel from './panel';
+import sensors from './sensors';
+
+/** Sets up the preview, and resolves to stand-ins for everything that a browser lacks. */
+export default async function startPreview() {
+  installControls();
+  await openDisk();
+  showPanel();
+  return {
+    ...device,
+    ...sensors,
+    CameraView,
+    files,
+    images,
+    library,
+    shareFiles,
+    storage,
+    takeSnapshot,
+  };
+}
