@@ -1,0 +1,212 @@
+import { takePicture } from '../../__mocks__/expo-camera';
+import { pictureIn, tagsIn } from '../../__tests__/support/fakeJpeg';
+import launchStore, {
+  leaveAndReturn,
+  pass,
+  sendFix,
+  storedPhotos,
+} from '../../__tests__/support/launchStore';
+import { denyPhotos, emit, never, phone } from '../../__tests__/support/phone';
+import services from '../../services';
+import { discardShot, retryShot, selectFailedShots, selectQueue } from '../shots';
+
+async function launchWithFix(options) {
+  const app = await launchStore(options);
+  await sendFix();
+  return {
+    ...app,
+    failed: () => selectFailedShots(app.getState()),
+    queue: () => selectQueue(app.getState()),
+  };
+}
+
+/** A `faultAt` that changes the phone the first time that a step comes up. */
+function onceAt(step, change) {
+  let done = false;
+  return (name) => {
+    if (done || name !== step) return;
+    done = true;
+    change();
+  };
+}
+
+test('a hundred shots leave no image and no file behind', async () => {
+  const app = await launchWithFix();
+  for (let shot = 0; shot < 100; shot += 1) await app.shoot();
+  expect([phone.assets.length, phone.openImages.size, phone.files.size]).toEqual([100, 0, 0]);
+});
+
+test('a capture of 50 MP is saved at 17 MP, and both bitmaps are released', async () => {
+  phone.scene = { ...phone.scene, width: 8160, height: 6120, orientation: 1 };
+  await (await launchWithFix()).shoot();
+  expect([storedPhotos()[0].width, phone.openImages.size]).toEqual([4760, 0]);
+});
+
+describe('at the shutter', () => {
+  const slowCapture = (delay) => () =>
+    new Promise((resolve) => setTimeout(resolve, delay)).then(takePicture);
+
+  test('a double tap takes one photo', async () => {
+    const app = await launchWithFix();
+    await app.shoot(slowCapture(300));
+    await app.shoot(slowCapture(300));
+    await pass(1000);
+    expect(phone.assets).toHaveLength(1);
+  });
+
+  test('a capture that arrives after its timeout is still saved', async () => {
+    await (await launchWithFix()).shoot(slowCapture(12_000));
+    await pass(12_000);
+    expect(phone.assets).toHaveLength(1);
+  });
+
+  test.each([
+    [49e6, 'refused', 'notices.storageFull'],
+    [51e6, 'queued', undefined],
+  ])('with %d bytes free the shot is %s', async (freeBytes, outcome, notice) => {
+    const app = await launchWithFix();
+    phone.freeBytes = freeBytes;
+    expect([await app.shoot(), app.notice()]).toEqual([outcome, notice]);
+  });
+
+  test('the 201st waiting shot is refused, with the reason', async () => {
+    const app = await launchWithFix();
+    emit('appState', 'inactive');
+    for (let shot = 0; shot < 201; shot += 1) await app.shoot();
+    expect([app.queue().length, app.notice()]).toEqual([200, 'notices.queueFull']);
+  });
+
+  test('a shot after a change of time zone has the new local time', async () => {
+    const app = await launchWithFix();
+    phone.timeZone = 'Europe/London';
+    await app.shoot();
+    expect(storedPhotos()[0].rows[0].text).toBe('2027-01-07 05:32:05');
+  });
+});
+
+describe('causes outside the shot', () => {
+  test('a disk that fills during a save holds the shot until there is room', async () => {
+    const app = await launchWithFix({
+      faultAt: onceAt('before library.save', () => (phone.freeBytes = 0)),
+    });
+    await app.shoot();
+    await leaveAndReturn();
+    await leaveAndReturn();
+    expect([app.notice(), phone.assets.length]).toEqual(['notices.storageFull', 0]);
+
+    phone.freeBytes = 1e9;
+    await leaveAndReturn();
+    expect(phone.assets).toHaveLength(1);
+  });
+
+  test('photo access withdrawn mid-queue holds the shot until it is given again', async () => {
+    const app = await launchWithFix({ faultAt: onceAt('before library.save', denyPhotos) });
+    await app.shoot();
+    expect([app.notice(), phone.assets.length]).toEqual(['notices.photosDenied', 0]);
+
+    phone.permissions.photos = 'granted';
+    await leaveAndReturn();
+    expect(phone.assets).toHaveLength(1);
+  });
+
+  test('being sent to the background while stamping is not held against the shot', async () => {
+    const takeSnapshot = jest.fn(async () => {
+      emit('appState', 'background');
+      throw new Error('No view');
+    });
+    await (await launchWithFix({ takeSnapshot })).shoot();
+    await leaveAndReturn();
+    await leaveAndReturn();
+
+    takeSnapshot.mockImplementation(services.takeSnapshot);
+    await leaveAndReturn();
+    expect(phone.assets).toHaveLength(1);
+  });
+
+  test('a capture whose entry is damaged is saved with its own time and no place', async () => {
+    const app = await launchWithFix();
+    emit('appState', 'background');
+    await app.shoot();
+    phone.storage.set(`shot:${app.queue()[0].id}`, '{"id":');
+
+    await pass(60_000);
+    await launchWithFix();
+    expect(storedPhotos()[0].rows.map(({ text }) => text)).toEqual([
+      '2027-01-07 14:32:05',
+      'Location unavailable',
+    ]);
+  });
+});
+
+describe('a shot that fails twice', () => {
+  async function failOneShot(snapshot = 'blank') {
+    const app = await launchWithFix();
+    phone.snapshot = snapshot;
+    await app.shoot();
+    phone.snapshot = 'ok';
+    return app;
+  }
+
+  test.each(['blank', 'cutOff'])(
+    'a %s snapshot is never saved, and the capture is kept',
+    async (snapshot) => {
+      const app = await failOneShot(snapshot);
+      expect([app.notice(), phone.encodes, phone.assets.length]).toEqual([
+        'notices.shotFailed',
+        2,
+        0,
+      ]);
+      expect([...phone.files.keys()]).toEqual([expect.stringContaining('/documents/shots/')]);
+    },
+  );
+
+  test('a photo that is truly dark is no failure', async () => {
+    phone.scene.color = [0, 0, 0];
+    await (await launchWithFix()).shoot();
+    expect(phone.assets).toHaveLength(1);
+  });
+
+  test('two crashes while stamping count as two failures', async () => {
+    await (await launchWithFix({ takeSnapshot: never })).shoot();
+    await launchWithFix({ takeSnapshot: never });
+    expect((await launchWithFix()).failed()).toHaveLength(1);
+  });
+
+  test('it does not block the next shot', async () => {
+    const app = await failOneShot();
+    await app.shoot();
+    expect([phone.assets.length, app.failed().length]).toEqual([1, 1]);
+  });
+
+  test('Retry saves it with its original time', async () => {
+    const app = await failOneShot();
+    await pass(60_000);
+    app.dispatch(retryShot(app.failed()[0].id));
+    await pass();
+    expect(storedPhotos()[0].rows[0].text).toBe('2027-01-07 14:32:05');
+  });
+
+  describe('saved without a stamp', () => {
+    beforeEach(async () => {
+      const app = await failOneShot();
+      app.dispatch(retryShot(app.failed()[0].id, { unstamped: true }));
+      await pass();
+    });
+
+    test('it keeps the capture’s own pixels and orientation', async () => {
+      expect(pictureIn(phone.assets[0].bytes)).toEqual(phone.scene);
+      expect(await tagsIn(phone.assets[0].bytes)).toMatchObject({ Orientation: 6 });
+    });
+
+    test('it prints nothing, so its file holds no position', async () => {
+      expect(storedPhotos()[0].fieldsShown).toEqual([]);
+      expect(await tagsIn(phone.assets[0].bytes)).not.toHaveProperty('GPSLatitude');
+    });
+  });
+
+  test('Discard removes it for good', async () => {
+    const app = await failOneShot();
+    await app.dispatch(discardShot(app.failed()[0]));
+    expect([(await launchWithFix()).queue(), phone.files.size, phone.assets]).toEqual([[], 0, []]);
+  });
+});
