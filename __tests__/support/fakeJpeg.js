@@ -1,4 +1,4 @@
-import exifr from 'exifr';
+import { parse } from 'exifr';
 
 const segment = (marker, data) => [0xff, marker, 0, data.length + 2, ...data];
 const bigEndian = (value) => [value >> 8, value & 0xff];
@@ -29,5 +29,5 @@ export function pictureIn(jpeg) {
 
 /** A file's tags, read by a library that shares no code with the app. */
 export function tagsIn(jpeg) {
-  return exifr.parse(Uint8Array.from(jpeg), { reviveValues: false, translateValues: false });
+  return parse(Uint8Array.from(jpeg), { reviveValues: false, translateValues: false });
 }

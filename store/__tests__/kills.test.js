@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 import { tagsIn } from '../../__tests__/support/fakeJpeg';
 import launchStore, { pass, sendFix, storedPhotos } from '../../__tests__/support/launchStore';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatCoordinates, formatLatitudeDms, formatLongitudeDms } from '../coordinates';
 
 test('a southern latitude is marked S', () => {
