@@ -1,3 +1,5 @@
+import { NO_PROJECT } from '../models/search';
+import { filterChanged, selectShownPhotos } from '../store/filter';
 import { selectDays } from '../store/photos';
 import { selectFailedShots } from '../store/shots';
 import { files, storage } from './fixtures/format-1.json';
@@ -31,6 +33,11 @@ test('both caches are kept', () => {
 
 test('every photo is listed, unchanged', () => {
   expect(selectDays(app.getState())[0].photos).toEqual(expect.arrayContaining(storage['photos:1']));
+});
+
+test('photos with no project, board or caption stored can be searched and filtered', () => {
+  app.dispatch(filterChanged({ query: 'jung-gu', projectId: NO_PROJECT }));
+  expect(selectShownPhotos(app.getState())).toHaveLength(2);
 });
 
 test('the waiting shot is saved with the values that it was taken with', () => {

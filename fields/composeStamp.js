@@ -2,11 +2,19 @@ import groupBy from 'lodash/groupBy';
 import { translatorFor } from '../locales';
 import FIELDS from '.';
 
+function printedBoard({ number, board }, t) {
+  return {
+    number: t('board.number', { number }),
+    phase: board.phase && t(`board.printedPhases.${board.phase}`),
+    rows: board.rows,
+  };
+}
+
 /**
- * What the stamp says for these readings: its `rows` of `{ key, text }`, and `fieldsShown`, the
- * fields whose values are in them. `settings.language` must be a language, not "system".
+ * What the stamp says: its `rows` of `{ key, text }`, the `fieldsShown` in them, and the `board` of
+ * the project that it is filed under. `settings.language` must be a language, not "system".
  */
-export default function composeStamp({ readings, settings }) {
+export default function composeStamp({ readings, settings, filing }) {
   const t = translatorFor(settings.language);
   const wanted = { ...settings.fields };
   if (wanted.address && !readings.address) wanted.latlng = true;
@@ -31,5 +39,10 @@ export default function composeStamp({ readings, settings }) {
     key,
     text: rowParts.map(({ text }) => text).join(key === 'when' ? ' ' : ' · '),
   }));
-  return { rows, fieldsShown: shown.map(({ key }) => key), textSize: settings.textSize };
+  return {
+    board: filing?.board ? printedBoard(filing, t) : null,
+    rows,
+    fieldsShown: shown.map(({ key }) => key),
+    textSize: settings.textSize,
+  };
 }

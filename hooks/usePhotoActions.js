@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { deletePhotos, sharePhotos } from '../store/libraryActions';
+import { movePhotos } from '../store/photos';
 import useConfirm from './useConfirm';
 
 /**
@@ -32,6 +33,7 @@ export default function usePhotoActions() {
   }
 
   const share = (photos) => run(sharePhotos(photos, setProgress));
+  const move = (photos, projectId) => run(movePhotos(photos, projectId, setProgress));
 
-  return { progress, busy: progress !== null, share, remove };
+  return { progress, busy: progress !== null, share, move, remove };
 }

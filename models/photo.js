@@ -4,9 +4,10 @@ import { roundLength } from '../utils/units';
 import { fileName } from './shot';
 
 export const PAGE_SIZE = 100;
+export const CAPTION_LIMIT = 500;
 
 /** The Photo record of a shot and the stamp printed on it. docs/storage.md describes it. */
-export function createPhoto(shot, { rows, fieldsShown }) {
+export function createPhoto(shot, { board, rows, fieldsShown }) {
   const { readings, settings } = shot;
   const { fix, address, weather } = readings;
   return {
@@ -38,6 +39,10 @@ export function createPhoto(shot, { rows, fieldsShown }) {
     fieldsShown,
     customText: rows.find(({ key }) => key === 'customText')?.text ?? null,
     rows,
+    projectId: shot.filing?.projectId ?? null,
+    number: shot.filing?.number ?? null,
+    board,
+    caption: '',
   };
 }
 

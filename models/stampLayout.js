@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import countLines from '../utils/countLines';
+import { countLines, widthInEms } from '../utils/measureText';
 
 // Every length is a fraction of the picture's short side, so that the preview and the photo wrap
 // at the same words.
@@ -11,14 +11,34 @@ const MAX_EXTENT = 1 - 2 * MARGIN;
 const LINE_HEIGHT = 1.35;
 const PADDING_X = 0.7;
 const PADDING_Y = 0.4;
+const CELL_PADDING_Y = 0.15;
 const RULE = 0.07;
+const WIDEST_LABEL = 7.5;
+
+/** The widths, in ems, of the texts in the board's two columns. */
+function boardColumns(board, fontSize) {
+  const labels = board?.rows.map(({ label }) => widthInEms(label)) ?? [];
+  const label = Math.min(WIDEST_LABEL, Math.max(0, ...labels) + 0.2);
+  return { label, value: MAX_EXTENT / fontSize - label - RULE - 4 * PADDING_X };
+}
+
+function boardHeightInEms(board, fontSize) {
+  if (!board) return 0;
+  const columns = boardColumns(board, fontSize);
+  const rowHeight = (lines) => lines * LINE_HEIGHT + 2 * CELL_PADDING_Y + RULE;
+  const linesOf = ({ label, value }) =>
+    Math.max(countLines(label, columns.label), countLines(value, columns.value));
+  return rowHeight(1) + sumBy(board.rows, (row) => rowHeight(linesOf(row)));
+}
 
 /** The most that the block can be high at this font size. */
-function tallestHeight({ rows }, fontSize) {
+function tallestHeight({ rows, board }, fontSize) {
   const ems = MAX_EXTENT / fontSize - 2 * PADDING_X;
   const lines = sumBy(rows, ({ text }) => countLines(text, ems));
   // Measured rows and typed text are padded apart.
-  return (lines * LINE_HEIGHT + 4 * PADDING_Y + RULE) * fontSize;
+  return (
+    (lines * LINE_HEIGHT + 4 * PADDING_Y + RULE + boardHeightInEms(board, fontSize)) * fontSize
+  );
 }
 
 /** The chosen size, or the nearest smaller one at which nothing is cut off. */
@@ -30,13 +50,18 @@ function fittingFontSize(stamp) {
 
 /** The block's lengths on a picture with this short side. */
 export function stampMetrics(stamp, shortSide) {
-  const fontSize = fittingFontSize(stamp) * shortSide;
+  const fraction = fittingFontSize(stamp);
+  const fontSize = fraction * shortSide;
+  const columns = boardColumns(stamp.board, fraction);
   return {
     fontSize,
     lineHeight: LINE_HEIGHT * fontSize,
     paddingX: PADDING_X * fontSize,
     paddingY: PADDING_Y * fontSize,
+    cellPaddingY: CELL_PADDING_Y * fontSize,
     rule: RULE * fontSize,
+    labelWidth: columns.label * fontSize,
+    valueWidth: columns.value * fontSize,
     margin: MARGIN * shortSide,
     maxWidth: MAX_EXTENT * shortSide,
   };

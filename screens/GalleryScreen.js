@@ -1,19 +1,16 @@
 import { useEffect } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/Button';
 import AdSlot from '../components/gallery/AdSlot';
 import GalleryNotices from '../components/gallery/GalleryNotices';
-import PhotoGrid from '../components/gallery/PhotoGrid';
+import PhotoBrowser from '../components/gallery/PhotoBrowser';
 import Message from '../components/Message';
 import PermissionButtons from '../components/PermissionButtons';
-import useColors from '../hooks/useColors';
 import useT from '../hooks/useT';
 import { selectAllowed } from '../store/device';
+import { filterCleared } from '../store/filter';
 import { loadAllPhotos, selectAllLoaded, selectDays, selectHasUnreadable } from '../store/photos';
 import { selectQueue } from '../store/shots';
-import { space } from '../theme';
 
 function selectNothingToShow(state) {
   const nothingKnown = selectDays(state).length === 0 && selectQueue(state).length === 0;
@@ -22,15 +19,13 @@ function selectNothingToShow(state) {
 
 export default function GalleryScreen({ navigation }) {
   const t = useT();
-  const colors = useColors();
   const dispatch = useDispatch();
   const allowed = useSelector((state) => selectAllowed(state, 'photos'));
   const empty = useSelector(selectNothingToShow);
-  const days = useSelector(selectDays);
-  const allLoaded = useSelector(selectAllLoaded);
 
   useEffect(() => {
     dispatch(loadAllPhotos());
+    return () => dispatch(filterCleared());
   }, [dispatch]);
 
   if (!allowed) {
@@ -61,28 +56,5 @@ export default function GalleryScreen({ navigation }) {
       />
     );
   }
-  return (
-    <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.screen}>
-      <PhotoGrid
-        days={days}
-        header={<GalleryNotices />}
-        footer={
-          allLoaded ? null : (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              color={colors.accent}
-              style={styles.loading}
-            />
-          )
-        }
-        onOpen={({ id }) => navigation.navigate('Viewer', { photoId: id })}
-      />
-      <AdSlot />
-    </SafeAreaView>
-  );
+  return <PhotoBrowser />;
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  loading: { margin: space.l },
-});

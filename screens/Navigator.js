@@ -3,9 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import useColors from '../hooks/useColors';
 import useT from '../hooks/useT';
 import { darkColors } from '../theme';
+import BoardScreen from './BoardScreen';
 import CameraScreen from './CameraScreen';
 import GalleryScreen from './GalleryScreen';
 import PrivacyScreen from './PrivacyScreen';
+import ProjectScreen from './ProjectScreen';
+import ProjectsScreen from './ProjectsScreen';
 import SettingsScreen from './SettingsScreen';
 import ViewerScreen from './ViewerScreen';
 
@@ -38,6 +41,17 @@ export default function Navigator() {
           // A swipe to the right is for the previous photo, not for going back.
           options={{ ...fullScreen, fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen
+          name="Projects"
+          component={ProjectsScreen}
+          options={titled('projects.title')}
+        />
+        <Stack.Screen
+          name="Project"
+          component={ProjectScreen}
+          options={({ route }) => titled(route.params ? 'projects.edit' : 'projects.new')}
+        />
+        <Stack.Screen name="Board" component={BoardScreen} options={titled('board.title')} />
         <Stack.Screen
           name="Settings"
           component={SettingsScreen}

@@ -3,15 +3,29 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import SheetLayout from '../components/SheetLayout';
+import CaptionEditor from '../components/viewer/CaptionEditor';
 import PhotoInfo from '../components/viewer/PhotoInfo';
 import PhotoPager from '../components/viewer/PhotoPager';
 import ViewerBars from '../components/viewer/ViewerBars';
 import usePhotoActions from '../hooks/usePhotoActions';
 import useT from '../hooks/useT';
 import { formatDay } from '../locales';
+import { selectFilter, selectShownPhotos } from '../store/filter';
 import { selectDays } from '../store/photos';
 import { selectLanguage } from '../store/settings';
 import { overlayColors } from '../theme';
+
+/** The gallery's results. A photo that an edited caption takes out of them stays until Back. */
+function useViewerPhotos() {
+  const days = useSelector(selectDays);
+  const shown = useSelector(selectShownPhotos);
+  const { query } = useSelector(selectFilter);
+  const [found] = useState(() => query && new Set(shown.map(({ id }) => id)));
+  return useMemo(
+    () => (found ? days.flatMap(({ photos }) => photos.filter(({ id }) => found.has(id))) : shown),
+    [days, shown, found],
+  );
+}
 
 /** Follows one photo as the list changes. When that photo goes, the next takes its place. */
 function useCurrentIndex(photos, firstId) {
@@ -24,8 +38,7 @@ function useCurrentIndex(photos, firstId) {
 export default function ViewerScreen({ navigation, route }) {
   const t = useT();
   const language = useSelector(selectLanguage);
-  const days = useSelector(selectDays);
-  const photos = useMemo(() => days.flatMap((day) => day.photos), [days]);
+  const photos = useViewerPhotos();
   const [index, setIndex] = useCurrentIndex(photos, route.params.photoId);
   const [barsShown, setBarsShown] = useState(true);
   const [sheetName, setSheetName] = useState(null);
@@ -39,6 +52,7 @@ export default function ViewerScreen({ navigation, route }) {
 
   const sheet = {
     info: { title: t('viewer.info'), content: <PhotoInfo photo={photo} /> },
+    caption: { title: t('caption.title'), content: <CaptionEditor photo={photo} /> },
   }[sheetName];
 
   const actions = [
@@ -48,6 +62,7 @@ export default function ViewerScreen({ navigation, route }) {
       label: t('viewer.info'),
       onPress: () => setSheetName('info'),
     },
+    { icon: 'chatbox-outline', label: t('caption.title'), onPress: () => setSheetName('caption') },
     { icon: 'trash-outline', label: t('common.delete'), onPress: () => remove([photo]) },
   ];
 
@@ -65,6 +80,7 @@ export default function ViewerScreen({ navigation, route }) {
           <ViewerBars
             title={formatDay(photo.day, language)}
             subtitle={t('viewer.position', { number: index + 1, total: photos.length })}
+            caption={photo.caption}
             actions={actions}
             busy={busy}
             onBack={() => navigation.goBack()}

@@ -3,6 +3,7 @@ import * as app from './app';
 import CameraView from './CameraView';
 import copyText from './clipboard';
 import confirm from './confirm';
+import DatePicker from './DatePicker';
 import * as display from './display';
 import * as files from './files';
 import reverseGeocode from './geocoder';
@@ -24,6 +25,7 @@ import createWeatherClient from './weather';
 export default {
   AdBanner,
   CameraView,
+  DatePicker,
   app,
   confirm,
   copyText,

@@ -3,6 +3,7 @@ import { reportWriteFailure } from './disk';
 
 const SAVED_STATE = {
   settings: (state) => state.settings,
+  projects: (state) => state.projects,
   addresses: (state) => state.readings.caches.address,
   weather: (state) => state.readings.caches.weather,
 };

@@ -50,6 +50,12 @@ export default function createDatabase(storage) {
         return storage.remove(key);
       }),
 
+    /** Moves a damaged value to a key of its own, where nothing writes over it. */
+    async setAside(key) {
+      await storage.set(`damaged:${key}:${Date.now()}`, await storage.get(key));
+      await storage.remove(key);
+    },
+
     /** Runs one task at a time, for changes that read a page of records and write it back. */
     exclusively: pLimit(1),
   };

@@ -2,8 +2,10 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import startAutosave from './autosave';
 import createDatabase from './database';
 import device from './device';
+import filter from './filter';
 import notices from './notices';
 import photos from './photos';
+import projects from './projects';
 import readings from './readings';
 import settings from './settings';
 import shots from './shots';
@@ -15,7 +17,7 @@ export default function createStore(services) {
   startAutosave(listeners);
 
   return configureStore({
-    reducer: { device, notices, photos, readings, settings, shots },
+    reducer: { device, filter, notices, photos, projects, readings, settings, shots },
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: extra },

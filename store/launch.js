@@ -1,10 +1,12 @@
 import isPlainObject from 'lodash/isPlainObject';
 import { isCache } from '../models/placeCache';
+import { isProjectList } from '../models/project';
 import { restoreSettings } from '../models/settings';
 import { DAMAGED, FORMAT_VERSION } from './database';
 import { launchChanged, localeRead, refreshPermissions } from './device';
 import { warned } from './notices';
 import { openPages } from './photos';
+import { projectsRestored } from './projects';
 import { cachesRestored } from './readings';
 import restoreShots from './restoreShots';
 import { settingsChanged } from './settings';
@@ -16,6 +18,18 @@ function loadSettings() {
     dispatch(settingsChanged(settings));
     if (damaged || stored === DAMAGED) {
       dispatch(warned('notices.settingsDamaged', 'notices.settingsDamagedHint'));
+    }
+  };
+}
+
+function loadProjects() {
+  return async (dispatch, getState, { database }) => {
+    const stored = await database.read('projects', isProjectList);
+    if (stored === DAMAGED) {
+      await database.setAside('projects');
+      dispatch(warned('notices.projectsDamaged', 'notices.settingsDamagedHint'));
+    } else if (stored) {
+      dispatch(projectsRestored(stored));
     }
   };
 }
@@ -47,6 +61,7 @@ export default function launch() {
       const [keys] = await Promise.all([
         database.keys(),
         dispatch(loadSettings()),
+        dispatch(loadProjects()),
         dispatch(loadCaches()),
         dispatch(refreshPermissions()),
       ]);

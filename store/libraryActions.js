@@ -8,6 +8,7 @@ import { removeRecords } from './photos';
 
 // What the app does to photos that are in the library. `onProgress` is given a fraction.
 
+const MAX_SHARED = 100;
 const PROBES_AT_ONCE = 25;
 // Android refuses a larger request.
 const DELETES_AT_ONCE = 2000;
@@ -69,7 +70,8 @@ export function deletePhotos(photos, onProgress = noop) {
       checkPresence(photos, (part) => onProgress(part / 2)),
     );
     const gone = [...missing, ...(await dispatch(deleteFiles(present)))];
-    const left = [...difference(photos, gone), ...(await dispatch(removeRecords(gone)))];
+    const stillListed = await dispatch(removeRecords(gone, (part) => onProgress(0.5 + part / 2)));
+    const left = [...difference(photos, gone), ...stillListed];
 
     if (left.length > 0) dispatch(warned('notices.notDeleted', null, { count: left.length }));
     else dispatch(informed('notices.deleted', { count: photos.length }));
@@ -80,6 +82,12 @@ export function deletePhotos(photos, onProgress = noop) {
 /** Hands the library's own files to one share sheet. Resolves to the photos that were left out. */
 export function sharePhotos(photos, onProgress = noop) {
   return async (dispatch, getState, { files, library, shareFiles }) => {
+    if (photos.length > MAX_SHARED) {
+      dispatch(
+        warned('notices.tooManyToShare', 'notices.tooManyToShareHint', { limit: MAX_SHARED }),
+      );
+      return photos;
+    }
     const uriOf = (photo) => files.uriOf('outbox', photo.fileName);
     try {
       // Emptied now and not afterwards: the other app may read after the sheet has closed.

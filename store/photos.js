@@ -1,7 +1,10 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import noop from 'lodash/noop';
 import { groupByDay } from '../models/gallery';
 import { PAGE_SIZE, isPage } from '../models/photo';
+import { searchTextOf } from '../models/search';
 import { DAMAGED, PAGE_PREFIX, suffixesOf } from './database';
+import { changeFailed, informed } from './notices';
 
 // Two, so that the gallery opens full and a resumed shot finds a record that it already wrote.
 const PAGES_AT_LAUNCH = 2;
@@ -56,8 +59,11 @@ export const selectLatestPhoto = createSelector([selectPages], (pages) =>
 
 async function readPage(number, database) {
   const photos = await database.read(PAGE_PREFIX + number, isPage).catch(() => DAMAGED);
+  if (!Array.isArray(photos)) return { number, photos: null };
+  // Prepared a page at a time, so that the first letter of a search does not pay for them all.
+  photos.forEach(searchTextOf);
   // Frozen here, so that the reducer does not walk every record to freeze it.
-  return { number, photos: Array.isArray(photos) ? Object.freeze(photos) : null };
+  return { number, photos: Object.freeze(photos) };
 }
 
 function loadPages(count) {
@@ -113,7 +119,7 @@ export function addPhoto(photo) {
  * Replaces each of these records with `change(record)`, or drops it if that is null.
  * Resolves to the records whose page could not be written.
  */
-function rewritePhotos(photos, change) {
+function rewritePhotos(photos, change, onProgress = noop) {
   return async (dispatch, getState, { database }) => {
     const ids = new Set(photos.map(({ id }) => id));
     const isChosen = ({ id }) => ids.has(id);
@@ -121,7 +127,6 @@ function rewritePhotos(photos, change) {
 
     async function rewrite(number) {
       const page = selectPages(getState())[number];
-      if (!page.some(isChosen)) return;
       const changed = page.map((photo) => (isChosen(photo) ? change(photo) : photo));
       try {
         await dispatch(writePage(number, changed.filter(Boolean)));
@@ -130,11 +135,34 @@ function rewritePhotos(photos, change) {
       }
     }
 
-    for (const number of Object.keys(selectPages(getState())).map(Number)) {
-      await database.exclusively(() => rewrite(number));
+    const pages = selectPages(getState());
+    const numbers = Object.keys(pages).filter((number) => pages[number].some(isChosen));
+    for (const [index, number] of numbers.entries()) {
+      await database.exclusively(() => rewrite(Number(number)));
+      onProgress((index + 1) / numbers.length);
     }
     return left;
   };
 }
 
-export const removeRecords = (photos) => rewritePhotos(photos, () => null);
+export const removeRecords = (photos, onProgress) => rewritePhotos(photos, () => null, onProgress);
+
+/** Files photos under another project, or none. What is printed on them stays in their records. */
+export function movePhotos(photos, projectId, onProgress) {
+  return async (dispatch) => {
+    const left = await dispatch(
+      rewritePhotos(photos, (photo) => ({ ...photo, projectId }), onProgress),
+    );
+    dispatch(
+      left.length > 0 ? changeFailed() : informed('notices.moved', { count: photos.length }),
+    );
+    return left;
+  };
+}
+
+export function saveCaption(photo, caption) {
+  return async (dispatch) => {
+    const left = await dispatch(rewritePhotos([photo], (stored) => ({ ...stored, caption })));
+    if (left.length > 0) dispatch(changeFailed());
+  };
+}

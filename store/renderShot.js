@@ -5,7 +5,7 @@ import { reducedSize, showsCapture } from '../models/picture';
 import { hasEndMarker, readPixelSize, replaceMetadata } from '../utils/jpeg';
 import { rawUriOf } from './shots';
 
-const NO_STAMP = { rows: [], fieldsShown: [] };
+const NO_STAMP = { board: null, rows: [], fieldsShown: [] };
 
 const stampOf = (shot) => (shot.unstamped ? NO_STAMP : composeStamp(shot));
 

@@ -124,9 +124,11 @@ export function retryShot(id, { unstamped = false } = {}) {
   return shotChanged({ id, failed: false, attempts: 0, unstamped });
 }
 
-/** The capture goes first: one left without its entry would come back as a new shot. */
 export function removeShot(shot) {
   return async (dispatch, getState, { database, files }) => {
+    // Until the project's counter is stored, only this entry keeps its number from being reused.
+    if (shot.filing) await database.write('projects', getState().projects);
+    // The capture goes first: one left without its entry would come back as a new shot.
     await files.remove(rawUriOf(shot, files));
     await database.remove(SHOT_PREFIX + shot.id);
     dispatch(shotLeft(shot.id));

@@ -5,6 +5,7 @@ import { SECOND } from '../utils/time';
 import { selectAllowed } from './device';
 import { isDiskFull, reportWriteFailure } from './disk';
 import { photosDenied, warned } from './notices';
+import { fileShot, selectActiveProject } from './projects';
 import { selectNeedsFix, selectPlace, takeReadings } from './readings';
 import { waitForFix } from './sensors';
 import { selectStampSettings } from './settings';
@@ -88,9 +89,10 @@ export default function takePhoto({ capture, camera, orientation }) {
     dispatch(capturingChanged(true));
     try {
       // A capture that comes in after the timeout is still queued.
-      const queued = capture().then((captureUri) =>
-        dispatch(enqueue(createShot({ ...frozen, captureUri }), lateFix)),
-      );
+      const queued = capture().then((captureUri) => {
+        const filing = dispatch(fileShot(selectActiveProject(state)));
+        return dispatch(enqueue(createShot({ ...frozen, filing, captureUri }), lateFix));
+      });
       await pTimeout(queued, { milliseconds: CAPTURE_TIMEOUT });
       return 'queued';
     } catch {

@@ -1,3 +1,4 @@
+import deburr from 'lodash/deburr';
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
@@ -33,4 +34,16 @@ export function limitText(text, limit, { multiline = false } = {}) {
 
 export function tidySpaces(text) {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+/** The form in which texts are compared: case, accents, stray spaces and Unicode form are gone. */
+export function foldText(text) {
+  // Hangul is composed again, or 보 would match the start of 복도.
+  const plain = deburr(text.replace(UNPRINTABLE, '').normalize('NFKD')).normalize('NFC');
+  return (
+    tidySpaces(plain.toLowerCase())
+      // Phone keyboards curl apostrophes, and Korean spacing varies from writer to writer.
+      .replace(/[‘’]/g, "'")
+      .replace(/([가-힣]) /g, '$1')
+  );
 }

@@ -7,6 +7,7 @@ import SheetLayout from '../SheetLayout';
 import CameraFailure from './CameraFailure';
 import ChipBar from './ChipBar';
 import LocationHelp from './LocationHelp';
+import ProjectSwitcher from './ProjectSwitcher';
 import ShutterBar from './ShutterBar';
 import TemplateEditor from './TemplateEditor';
 import TopBar from './TopBar';
@@ -21,6 +22,7 @@ export default function CameraOverlay({ camera, turn, wide, onFreeAreaLayout }) 
 
   const sheet = {
     template: { title: t('templates.title'), content: <TemplateEditor camera={camera.lens} /> },
+    project: { title: t('projects.title'), content: <ProjectSwitcher onDone={closeSheet} /> },
     location: { title: t('status.locationTitle'), content: <LocationHelp onSolved={closeSheet} /> },
   }[sheetName];
 

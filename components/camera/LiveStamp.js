@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import composeStamp from '../../fields/composeStamp';
 import useLiveReadings from '../../hooks/useLiveReadings';
 import useStampDrag from '../../hooks/useStampDrag';
 import useT from '../../hooks/useT';
+import { filingUnder } from '../../models/project';
 import { largestShortSide, stampMetrics } from '../../models/stampLayout';
+import { selectActiveProject } from '../../store/projects';
 import { selectStampSettings, settingsChanged } from '../../store/settings';
 import { overlayColors } from '../../theme';
 import { uprightSize } from '../../utils/turn';
@@ -19,12 +22,22 @@ const CORNERS = {
   bottomRight: { posX: 1, posY: 1 },
 };
 
+function spoken({ board, rows }) {
+  const boardRows = board?.rows.map(({ label, value }) => `${label} ${value}`) ?? [];
+  return [board?.number, board?.phase, ...boardRows, ...rows.map(({ text }) => text)]
+    .filter(Boolean)
+    .join('; ');
+}
+
 /** The stamp over the preview, upright however the phone is turned, and kept inside `area`. */
 export default function LiveStamp({ area, pictureShortSide, turn, camera }) {
   const t = useT();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const settings = useSelector(selectStampSettings);
-  const stamp = composeStamp({ readings: useLiveReadings(camera), settings });
+  const project = useSelector(selectActiveProject);
+  const filing = project && filingUnder(project);
+  const stamp = composeStamp({ readings: useLiveReadings(camera), settings, filing });
 
   const frame = uprightSize(area, turn);
   const metrics = stampMetrics(stamp, Math.min(pictureShortSide, largestShortSide(stamp, frame)));
@@ -33,7 +46,12 @@ export default function LiveStamp({ area, pictureShortSide, turn, camera }) {
   const drag = useStampDrag({ frame, margin: metrics.margin, turn, posX, posY, onRelease: moveTo });
 
   // A keyboard can leave no room at all.
-  if (stamp.rows.length === 0 || metrics.fontSize < 1) return null;
+  if ((stamp.rows.length === 0 && !stamp.board) || metrics.fontSize < 1) return null;
+
+  const editBoard = Gesture.Tap()
+    .enabled(stamp.board !== null)
+    .runOnJS(true)
+    .onStart(() => navigation.navigate('Board'));
 
   const turnedFrame = {
     ...frame,
@@ -44,11 +62,11 @@ export default function LiveStamp({ area, pictureShortSide, turn, camera }) {
 
   return (
     <View style={[styles.frame, turnedFrame]}>
-      <GestureDetector gesture={drag.gesture}>
+      <GestureDetector gesture={Gesture.Race(drag.gesture, editBoard)}>
         <Animated.View
           accessible
           role="img"
-          aria-label={t('camera.stamp', { text: stamp.rows.map(({ text }) => text).join('; ') })}
+          aria-label={t('camera.stamp', { text: spoken(stamp) })}
           accessibilityActions={Object.keys(CORNERS).map((name) => ({
             name,
             label: t(`camera.corners.${name}`),

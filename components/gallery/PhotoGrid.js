@@ -1,10 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import useLayout from '../../hooks/useLayout';
 import { columnsFor, gridRows } from '../../models/gallery';
+import { selectShownDays } from '../../store/filter';
 import { space } from '../../theme';
 import DayHeading from './DayHeading';
+import GalleryNotices from './GalleryNotices';
+import GridFooter from './GridFooter';
 import PhotoTile from './PhotoTile';
 
 const GAP = space.xs;
@@ -15,7 +19,8 @@ const STAY_AT_TOP = { disabled: true };
 const keyOf = (row) => row.key;
 const typeOf = (row) => row.type;
 
-export default function PhotoGrid({ days, header, footer, onOpen }) {
+export default function PhotoGrid({ selection, onOpen }) {
+  const days = useSelector(selectShownDays);
   const [rect, onLayout] = useLayout();
   const width = rect?.width ?? 0;
   const columns = columnsFor(width);
@@ -23,12 +28,12 @@ export default function PhotoGrid({ days, header, footer, onOpen }) {
   const rows = useMemo(() => gridRows(days, columns), [days, columns]);
 
   function renderRow({ item: { type, day, photos } }) {
-    if (type === 'heading') return <DayHeading day={day} photos={photos} />;
+    if (type === 'heading') return <DayHeading day={day} photos={photos} selection={selection} />;
     return (
       <View style={styles.tiles}>
         {/* Keyed by column, so that the list can recycle the tiles with their row. */}
         {photos.map((photo, column) => (
-          <PhotoTile key={column} photo={photo} side={side} onOpen={onOpen} />
+          <PhotoTile key={column} photo={photo} side={side} selection={selection} onOpen={onOpen} />
         ))}
       </View>
     );
@@ -42,8 +47,8 @@ export default function PhotoGrid({ days, header, footer, onOpen }) {
           renderItem={renderRow}
           keyExtractor={keyOf}
           getItemType={typeOf}
-          ListHeaderComponent={header}
-          ListFooterComponent={footer}
+          ListHeaderComponent={GalleryNotices}
+          ListFooterComponent={GridFooter}
           maintainVisibleContentPosition={STAY_AT_TOP}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"

@@ -12,6 +12,7 @@ import Card from '../Card';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
 import Row from '../Row';
+import ProjectInfo from './ProjectInfo';
 
 /** Every value that was captured with a photo, whether or not its stamp prints it. */
 export default function PhotoInfo({ photo }) {
@@ -65,6 +66,7 @@ export default function PhotoInfo({ photo }) {
           onPress={() => openMap(photo).catch(() => dispatch(warned('notices.noMapsApp')))}
         />
       )}
+      <ProjectInfo photo={photo} />
       <Card>
         {photo.accuracyM != null && !photo.coarse && (
           <Row

@@ -7,7 +7,7 @@ import AppText from '../AppText';
 import IconButton from '../IconButton';
 
 /** What lies over the photo: Back, the date and the place in the list above, the actions below. */
-export default function ViewerBars({ title, subtitle, actions, busy, onBack }) {
+export default function ViewerBars({ title, subtitle, caption, actions, busy, onBack }) {
   const t = useT();
   return (
     <>
@@ -28,6 +28,11 @@ export default function ViewerBars({ title, subtitle, actions, busy, onBack }) {
         </View>
       </SafeAreaView>
       <SafeAreaView edges={['bottom', 'left', 'right']} style={[styles.bar, styles.bottom]}>
+        {Boolean(caption) && (
+          <AppText color={overlayColors.text} numberOfLines={3} style={styles.caption}>
+            {caption}
+          </AppText>
+        )}
         <ActionBar actions={actions} color={overlayColors.text} disabled={busy} />
       </SafeAreaView>
     </>
@@ -45,4 +50,11 @@ const styles = StyleSheet.create({
   top: { top: 0, flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1, alignItems: 'center', marginRight: size.touch },
   bottom: { bottom: 0 },
+  caption: {
+    width: '100%',
+    maxWidth: size.form,
+    alignSelf: 'center',
+    paddingHorizontal: space.m,
+    marginVertical: space.s,
+  },
 });

@@ -1,9 +1,10 @@
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
+import unionBy from 'lodash/unionBy';
 import { v4 as uuid } from 'uuid';
 import { PAGE_SIZE } from '../../models/photo';
 import { PAGE_PREFIX, suffixesOf } from '../../store/database';
-import samplePhoto from '../samplePhotos';
+import samplePhoto, { SAMPLE_PROJECTS } from '../samplePhotos';
 import { putBlob, storage } from './disk';
 import { addSampleAssets } from './library';
 import drawScene from './scene';
@@ -39,7 +40,7 @@ export default async function addSamplePhotos(
   const photos = range(count - 1, -1).map((number) => {
     const { uri, file } = images[number % images.length];
     const id = uuid();
-    return samplePhoto(number, { id, assetId: `${uri}#${id}`, file, now, perDay });
+    return samplePhoto(number, { id, assetId: `${uri}#${id}`, file, now, perDay, count });
   });
 
   let page = Math.max(0, ...suffixesOf(await storage.keys(), PAGE_PREFIX));
@@ -48,4 +49,12 @@ export default async function addSamplePhotos(
     await storage.set(PAGE_PREFIX + page, JSON.stringify(records));
   }
   await addSampleAssets(photos);
+
+  const projects = JSON.parse((await storage.get('projects')) ?? '{"list":[],"activeId":null}');
+  const samples = SAMPLE_PROJECTS.map((each) => ({
+    ...each,
+    nextNumber: Math.ceil(count / 3) + 1,
+  }));
+  projects.list = unionBy(projects.list, samples, 'id');
+  await storage.set('projects', JSON.stringify(projects));
 }

@@ -1,5 +1,6 @@
 import CameraView from './CameraView';
 import installControls from './controls';
+import DatePicker from './DatePicker';
 import device from './device';
 import { files, openDisk, storage } from './disk';
 import { images, takeSnapshot } from './images';
@@ -16,6 +17,7 @@ export default async function startPreview() {
     ...device,
     ...sensors,
     CameraView,
+    DatePicker,
     files,
     images,
     library,

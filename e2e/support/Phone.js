@@ -85,6 +85,19 @@ module.exports = class Phone {
     await this.tap(/^(Done|완료)$/);
   }
 
+  /** Makes a project from the camera. It has the construction board, and becomes the active one. */
+  async createProject(name) {
+    await this.tap(/^(Projects|Project: .*|프로젝트|프로젝트: .*)$/, /^(New project|새 프로젝트)$/);
+    await this.field(/^(Project name|프로젝트 이름)$/).fill(name);
+    await this.tap(/^(Save|저장)$/);
+  }
+
+  async fillBoard(values) {
+    await this.stamp.click();
+    for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
+    await this.tap(/^(Done|완료)$/);
+  }
+
   async drag(locator, { x, y }) {
     const box = await locator.boundingBox();
     const from = { x: box.x + box.width / 2, y: box.y + box.height / 2 };

@@ -4,8 +4,18 @@ import { Alert, BackHandler, Linking } from 'react-native';
 import { emit, isIos, phone, setScreen } from '../../__tests__/support/phone';
 import services from '..';
 
-const { AdBanner, app, confirm, copyText, display, locale, openMap, watchMotion, watchOnline } =
-  services;
+const {
+  AdBanner,
+  DatePicker,
+  app,
+  confirm,
+  copyText,
+  display,
+  locale,
+  openMap,
+  watchMotion,
+  watchOnline,
+} = services;
 
 test.each([
   ['Asia/Seoul', '2027-01-07T05:32:05Z', 540],
@@ -70,6 +80,14 @@ test('a place opens in the platform’s maps app', async () => {
   expect(openUrl).toHaveBeenCalledWith(
     isIos ? `maps://?ll=${place}&q=${place}` : `geo:${place}?q=${place}`,
   );
+});
+
+test('a day picked in the system’s calendar comes back as that day', () => {
+  const onPick = jest.fn();
+  render(<DatePicker day="2027-01-07" onPick={onPick} />);
+  const { value, onValueChange } = screen.root.props;
+  onValueChange({}, new Date(value.getTime() + 2 * 86_400_000));
+  expect(onPick).toHaveBeenCalledWith('2027-01-09');
 });
 
 test('text is copied to the clipboard', async () => {

@@ -8,11 +8,15 @@ function widthOf(character) {
   return 1.4;
 }
 
+export function widthInEms(text) {
+  return [...text].reduce((sum, character) => sum + widthOf(character), 0);
+}
+
 /**
  * The most lines that a text can wrap to in a box `ems` wide. It lets a layout make room for text
  * before anything is drawn.
  */
-export default function countLines(text, ems) {
+export function countLines(text, ems) {
   let lines = 1;
   let used = 0;
   const breakBefore = (width) => {
@@ -22,10 +26,9 @@ export default function countLines(text, ems) {
   };
 
   for (const word of text.split(/\s+/)) {
-    const widths = [...word].map(widthOf);
-    breakBefore(widths.reduce((sum, width) => sum + width, 0));
+    breakBefore(widthInEms(word));
     // Only a word longer than the whole line breaks again in here.
-    for (const width of widths) {
+    for (const width of [...word].map(widthOf)) {
       breakBefore(width);
       used += width;
     }
