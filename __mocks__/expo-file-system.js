@@ -62,6 +62,14 @@ export class File {
     if (!this.parentDirectory.exists) throw new Error('No such directory');
     writeFile(this.uri, bytes);
   }
+  create() {
+    if (this.exists) throw new Error('The file exists');
+    this.write([]);
+  }
+  open() {
+    const writeBytes = (bytes) => this.write(Buffer.concat([readFile(this.uri), bytes]));
+    return { writeBytes, close() {} };
+  }
   copySync(destination) {
     if (destination.exists) throw new Error('The destination exists');
     destination.write(readFile(this.uri));

@@ -23,7 +23,6 @@ for (const deviceScaleFactor of [2, 2.75, 3]) {
 
     test('a grainy 4032 × 3024 capture with orientation 6 is saved upright and sharp', async ({
       phone,
-      page,
     }) => {
       // Grain is the first thing that any resampling loses.
       const noise = { type: 'gaussian', mean: 170, sigma: 8 };
@@ -31,10 +30,7 @@ for (const deviceScaleFactor of [2, 2.75, 3]) {
         .withMetadata({ orientation: 6 })
         .jpeg({ quality: 80 })
         .toBuffer();
-      await page.route('**/capture.jpg', (route) =>
-        route.fulfill({ body, contentType: 'image/jpeg' }),
-      );
-      await phone.start({ scene: '/capture.jpg' });
+      await phone.start({ scene: await phone.serve(body) });
       const photo = await shootAndInspect(phone);
 
       expect(photo).toHaveSize(3024, 4032);

@@ -1,3 +1,4 @@
+const typeLongestTexts = require('./support/longestTexts');
 const { shootAndInspect } = require('./support/pixels');
 const { expect, test } = require('./support/test');
 
@@ -30,30 +31,19 @@ for (const [script, letters] of Object.entries({
 })) {
   test(`the fullest board in ${script}, with Pro at size L, fits a landscape frame`, async ({
     phone,
-    page,
   }) => {
-    const longest = letters.repeat(60);
     const fix = { lat: -33.8688, lng: -151.2093, accuracyM: 1450, altitudeM: 1234, mocked: true };
     await phone.start({
       turn: 90,
       fix,
-      address: longest.slice(0, 70),
+      address: letters.repeat(70).slice(0, 70),
       weather: { code: 99, tempC: -12 },
     });
     await phone.tap('Settings');
     await phone.choose('L');
     await phone.choose('DMS');
     await phone.goBack();
-    await phone.tap('Template: Standard');
-    await phone.choose('Pro');
-    await phone.field('Custom text').fill(longest);
-    await phone.tap('Done', 'Projects', 'New project', 'Add a row', 'Add a row');
-    for (const field of await page.getByRole('textbox').all()) await field.fill(longest);
-    await phone.tap('Save');
-    await phone.stamp.click();
-    await phone.choose('During');
-    for (const field of await page.getByRole('textbox').all()) await field.fill(longest);
-    await phone.tap('Done');
+    await typeLongestTexts(phone, letters);
     const { box, height } = await shootAndInspect(phone);
 
     expect(box.height).toBeGreaterThan(height / 2);

@@ -1,7 +1,7 @@
 import { limitText } from '../utils/text';
 import { FIELD_KEYS, PRESETS, TEMPLATES, switchOn } from './templates';
 
-export const CUSTOM_TEXT_LIMIT = 60;
+export const TEXT_LIMIT = 60;
 export const DEFAULT_POSITION = { posX: 0, posY: 1 };
 
 export const DEFAULT_SETTINGS = {
@@ -19,6 +19,11 @@ export const DEFAULT_SETTINGS = {
   wholeFrame: false,
   flash: 'off',
   adConsent: false,
+  exportFormat: 'report',
+  exportTitle: '',
+  exportCompany: '',
+  exportAuthor: '',
+  photosPerPage: 2,
 };
 
 export const CHOICES = {
@@ -30,6 +35,7 @@ export const CHOICES = {
   units: ['metric', 'imperial'],
   language: ['system', 'ko', 'en'],
   flash: ['off', 'auto', 'on'],
+  photosPerPage: [1, 2, 4],
 };
 
 function isValid(key, value) {
@@ -37,7 +43,7 @@ function isValid(key, value) {
   if (key in CHOICES) return CHOICES[key].includes(value);
   if (key in DEFAULT_POSITION) return value >= 0 && value <= 1;
   if (key === 'fields') return FIELD_KEYS.every((field) => typeof value?.[field] === 'boolean');
-  if (key === 'customText') return value === limitText(value, CUSTOM_TEXT_LIMIT);
+  if (typeof value === 'string') return value === limitText(value, TEXT_LIMIT);
   return true;
 }
 

@@ -5,6 +5,7 @@ import useT from '../hooks/useT';
 import { darkColors } from '../theme';
 import BoardScreen from './BoardScreen';
 import CameraScreen from './CameraScreen';
+import ExportScreen from './ExportScreen';
 import GalleryScreen from './GalleryScreen';
 import PrivacyScreen from './PrivacyScreen';
 import ProjectScreen from './ProjectScreen';
@@ -41,6 +42,7 @@ export default function Navigator() {
           // A swipe to the right is for the previous photo, not for going back.
           options={{ ...fullScreen, fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="Export" component={ExportScreen} options={titled('exports.title')} />
         <Stack.Screen
           name="Projects"
           component={ProjectsScreen}

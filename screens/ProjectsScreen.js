@@ -40,6 +40,11 @@ export default function ProjectsScreen({ navigation }) {
         control={
           <>
             <IconButton
+              icon="document-text-outline"
+              label={t('projects.export', { name })}
+              onPress={() => navigation.navigate('Export', { projectId })}
+            />
+            <IconButton
               icon="trash-outline"
               tone="destructive"
               label={t('projects.delete', { name })}

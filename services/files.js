@@ -35,6 +35,14 @@ export async function write(uri, bytes) {
   withFolder(uri).write(bytes);
 }
 
+/** For a file too large to hold in memory. Appending with `write` crashes iOS on a full disk. */
+export function openWriter(uri) {
+  const file = withFolder(uri);
+  file.create();
+  const handle = file.open();
+  return { append: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
+}
+
 export async function move(fromUri, toUri) {
   // It is only a rename. The async form would queue behind a slow geocoder on Android.
   new File(fromUri).moveSync(withFolder(toUri));

@@ -1,6 +1,7 @@
 import { decode } from 'blurhash';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { remove } from './files';
 
 // An image is a bitmap in native memory, { width, height, release() }, that expo-image can show.
 
@@ -22,6 +23,17 @@ export function open(uri) {
 
 export function resize(image, size) {
   return render(ImageManipulator.manipulate(image).resize(size));
+}
+
+/** A small image as a JPEG to put inside a document. */
+export async function toBase64(image, quality) {
+  const { uri, base64 } = await image.saveAsync({
+    format: 'jpeg',
+    compress: quality,
+    base64: true,
+  });
+  await remove(uri);
+  return base64;
 }
 
 /** A picture's average [r, g, b], which is what a blurhash of one component holds. */

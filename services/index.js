@@ -16,6 +16,7 @@ import openMap from './maps';
 import watchMotion from './motion';
 import watchOnline from './network';
 import * as permissions from './permissions';
+import printPdf from './print';
 import shareFiles from './share';
 import takeSnapshot from './snapshot';
 import * as storage from './storage';
@@ -39,6 +40,7 @@ export default {
   location,
   openMap,
   permissions,
+  printPdf,
   reverseGeocode,
   shareFiles,
   storage,

@@ -78,7 +78,7 @@ export function denyPhotos() {
 
 export function writeFile(uri, bytes) {
   if (phone.freeBytes === 0) throw new Error('Unable to write');
-  phone.files.set(uri, Uint8Array.from(bytes));
+  phone.files.set(uri, new Uint8Array(bytes));
   return uri;
 }
 

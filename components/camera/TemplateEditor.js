@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import FIELDS from '../../fields';
 import useLiveReadings from '../../hooks/useLiveReadings';
 import useT from '../../hooks/useT';
-import { CUSTOM_TEXT_LIMIT } from '../../models/settings';
+import { TEXT_LIMIT } from '../../models/settings';
 import { TEMPLATES } from '../../models/templates';
 import {
   fieldToggled,
@@ -67,7 +67,7 @@ export default function TemplateEditor({ camera }) {
         label={t('fields.customText')}
         placeholder={t('templates.textPlaceholder')}
         hint={customText && !fields.customText ? t('templates.textOff') : null}
-        limit={CUSTOM_TEXT_LIMIT}
+        limit={TEXT_LIMIT}
         value={customText}
         onChange={(text) => dispatch(settingsChanged({ customText: text }))}
       />

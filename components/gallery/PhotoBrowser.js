@@ -67,6 +67,11 @@ export default function PhotoBrowser() {
       label: t('viewer.share'),
       onPress: async () => finish(await share(chosen), 'notShared'),
     },
+    {
+      icon: 'document-text-outline',
+      label: t('exports.title'),
+      onPress: () => navigation.navigate('Export', { photoIds: chosen.map(({ id }) => id) }),
+    },
     { icon: 'folder-outline', label: t('selection.move'), onPress: () => setSheet(moveSheet) },
     {
       icon: 'trash-outline',

@@ -49,6 +49,13 @@ export const files = {
   list: async (folder) => urisUnder(files.uriOf(folder, '')).map(nameOf),
   read: async (uri) => new Uint8Array(await blobAt(uri).arrayBuffer()),
   write: (uri, bytes) => putBlob(uri, new Blob([bytes], { type: 'image/jpeg' })),
+  openWriter(uri) {
+    const parts = [];
+    return {
+      append: (bytes) => parts.push(new Blob([bytes])),
+      close: () => putBlob(uri, new Blob(parts)),
+    };
+  },
   async move(from, to) {
     await putBlob(to, blobAt(from));
     await files.remove(from);
@@ -63,6 +70,11 @@ export const files = {
   sweep: () => Promise.all(urisUnder('cache://').map(files.remove)),
   freeBytes: () => (getConditions().diskFull ? 0 : 64e9),
 };
+
+/** A page can't print to a file, so the HTML is shared in place of the PDF. */
+export function printPdf(html, paper, uri) {
+  return putBlob(uri.replace(/pdf$/, 'html'), new Blob([html], { type: 'text/html' }));
+}
 
 export const storage = {
   keys: () => keys(keyStore),

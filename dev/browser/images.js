@@ -28,6 +28,12 @@ export const images = {
   async resize({ blob }, size) {
     return imageOf(await toJpeg(canvasOf(await createImageBitmap(blob), size), 1));
   },
+  async toBase64({ blob }, quality) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await toJpeg(canvasOf(await createImageBitmap(blob)), quality));
+    await new Promise((resolve) => reader.addEventListener('load', resolve));
+    return reader.result.split(',')[1];
+  },
   async averageColor(uri) {
     const dot = canvasOf(await createImageBitmap(blobAt(uri)), { width: 1, height: 1 });
     return [...dot.getContext('2d').getImageData(0, 0, 1, 1).data.slice(0, 3)];

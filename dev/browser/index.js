@@ -2,7 +2,7 @@ import CameraView from './CameraView';
 import installControls from './controls';
 import DatePicker from './DatePicker';
 import device from './device';
-import { files, openDisk, storage } from './disk';
+import { files, openDisk, printPdf, storage } from './disk';
 import { images, takeSnapshot } from './images';
 import { library, shareFiles } from './library';
 import showPanel from './panel';
@@ -21,6 +21,7 @@ export default async function startPreview() {
     files,
     images,
     library,
+    printPdf,
     shareFiles,
     storage,
     takeSnapshot,

@@ -74,6 +74,13 @@ module.exports = class Phone {
     return this.preview('set', conditions);
   }
 
+  /** Makes a JPEG available to the preview, and resolves to its address. */
+  async serve(body) {
+    const url = `${this.url}/${crypto.randomUUID()}.jpg`;
+    await this.page.route(url, (route) => route.fulfill({ body, contentType: 'image/jpeg' }));
+    return url;
+  }
+
   async addSamplePhotos(count, options) {
     await this.preview('addSamplePhotos', count, options);
     await this.restart();

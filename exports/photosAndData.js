@@ -1,0 +1,37 @@
+import { Zip, ZipPassThrough, strToU8 } from 'fflate';
+import sumBy from 'lodash/sumBy';
+import { toCsv, toGeoJson, toKml } from './parts/dataFiles';
+import tableOf, { pathInZip } from './parts/table';
+
+export default {
+  key: 'archive',
+  icon: 'archive-outline',
+  extension: 'zip',
+  mimeType: 'application/zip',
+  maxPhotos: 2000,
+  // fflate writes no ZIP64, so the whole file has to stay under 4 GB.
+  maxBytes: 3.5e9,
+  bytesFor: (photos) => sumBy(photos, 'bytes'),
+
+  write({ entries }, { readPhoto, stream }) {
+    return stream(async (append) => {
+      // Stored entries reach this callback at once, so a failed write throws out of `add`.
+      const zip = new Zip((error, bytes) => {
+        if (error) throw error;
+        append(bytes);
+      });
+      function add(path, bytes) {
+        const file = new ZipPassThrough(path);
+        zip.add(file);
+        file.push(bytes, true);
+      }
+
+      const table = tableOf(entries);
+      add('photos.csv', strToU8(toCsv(table)));
+      add('photos.geojson', strToU8(toGeoJson(table)));
+      add('photos.kml', strToU8(toKml(table)));
+      for (const entry of entries) add(pathInZip(entry), await readPhoto(entry));
+      zip.end();
+    });
+  },
+};
