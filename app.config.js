@@ -90,6 +90,8 @@ module.exports = {
           granularPermissions: [],
         },
       ],
+      // An app built with Xcode 27 aborts at launch without it.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-sensors', { motionPermission: texts.NSMotionUsageDescription }],
       ['expo-localization', { supportedLocales: ['en', 'ko'], supportsRTL: false }],
       [

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { fakeJpeg } from '../__tests__/support/fakeJpeg';
 import {
   answerPrompt,
+  isIos,
   never,
   permissionAnswer,
   phone,
@@ -22,10 +23,12 @@ export async function takePicture() {
 export function CameraView({ ref, ...props }) {
   const mounted = useRef(false);
 
-  // Once a mount, as on iOS: a change of lens does not report ready again.
-  const open = useEffectEvent(() =>
-    phone.camera === 'broken' ? props.onMountError({ message: 'In use' }) : props.onCameraReady(),
-  );
+  // Once a mount. For a broken camera, iOS reports an error and then ready, and Android nothing.
+  const open = useEffectEvent(() => {
+    const broken = phone.camera === 'broken';
+    if (broken && isIos) props.onMountError({ message: 'In use' });
+    if (!broken || isIos) props.onCameraReady();
+  });
   useEffect(() => {
     mounted.current = true;
     open();

@@ -1,25 +1,19 @@
 import noop from 'lodash/noop';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../contexts/ServicesContext';
 import takePhoto from '../store/takePhoto';
+import useCameraStatus from './useCameraStatus';
 
 /** The camera's state and controls. `view` holds the props that tie a CameraView to them. */
-export default function useCamera() {
+export default function useCamera(live) {
   const dispatch = useDispatch();
   const { hapticTick } = useServices();
+  const { status, restart, onReady, onError } = useCameraStatus(live);
   const ref = useRef(null);
   const [lens, setLens] = useState('rear');
-  const [mounts, setMounts] = useState(0);
-  const [status, setStatus] = useState('starting');
   const [turn, setTurn] = useState(0);
   const [torch, setTorch] = useState(false);
-  const onClose = useCallback(() => setStatus('starting'), []);
-
-  function restart() {
-    setStatus('starting');
-    setMounts((count) => count + 1);
-  }
 
   function flip() {
     setLens(lens === 'rear' ? 'front' : 'rear');
@@ -44,20 +38,18 @@ export default function useCamera() {
     status,
     turn,
     torch,
-    mounts,
     flip,
     restart,
     shoot,
-    onClose,
     toggleTorch: () => setTorch(!torch),
+    // A torch that is asked for before the camera is open stays off.
     view: {
       ref,
       camera: lens,
-      // A torch that is asked for before the camera is open stays off.
       torch: torch && status === 'ready',
       onTurn: setTurn,
-      onReady: () => setStatus('ready'),
-      onError: () => setStatus('failed'),
+      onReady,
+      onError,
     },
   };
 }

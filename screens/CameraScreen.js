@@ -25,7 +25,7 @@ function LiveCamera() {
   // Unmounting the camera would cancel a capture, so it outstays the screen until that is in.
   const live = focused || capturing;
 
-  const camera = useCamera();
+  const camera = useCamera(live);
   const { portrait, overlayTurns } = useCameraDisplay(live);
   const turn = overlayTurns ? camera.turn : 0;
   useSensors(live);
@@ -39,12 +39,9 @@ function LiveCamera() {
       {focused && <StatusBar style="light" />}
       {live && picture && (
         <>
-          <Viewfinder
-            key={camera.mounts}
-            picture={picture}
-            view={camera.view}
-            onClose={camera.onClose}
-          />
+          {camera.status !== 'closed' && (
+            <Viewfinder picture={picture} view={camera.view} onClose={camera.restart} />
+          )}
           <LiveStamp
             area={overlap(picture, freeArea)}
             pictureShortSide={shortSideOf(overlap(picture, screen))}

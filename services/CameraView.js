@@ -8,6 +8,15 @@ const IOS_TURNS = { portrait: 0, landscapeRight: 90, portraitUpsideDown: 180, la
 // A ceiling of about 16 MP. Without it Android takes the sensor's largest size.
 const ANDROID_PICTURE_SIZE = '4672x3504';
 
+// Android multiplies the zoom by the largest ratio and ignores results under 1, so the start of
+// the range does nothing there.
+const ANDROID_DEAD_ZOOM = 0.1;
+
+function nativeZoom(zoom) {
+  if (Platform.OS === 'ios' || zoom === 0) return zoom;
+  return ANDROID_DEAD_ZOOM + zoom * (1 - ANDROID_DEAD_ZOOM);
+}
+
 /**
  * The live camera. `ref.capture()` resolves to a JPEG in the cache, and `onTurn` reports the turn
  * that the capture would have. iOS calls `onReady` once a mount, so mount anew to change `camera`.
@@ -52,7 +61,7 @@ export default function CameraView({
       facing={camera === 'front' ? 'front' : 'back'}
       flash={flash}
       enableTorch={torch}
-      zoom={zoom}
+      zoom={nativeZoom(zoom)}
       mirror={false}
       animateShutter={false}
       pictureSize={Platform.OS === 'android' ? ANDROID_PICTURE_SIZE : undefined}

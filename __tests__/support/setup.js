@@ -22,6 +22,9 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-screen-orientation', () => ({
+  Orientation: { PORTRAIT_UP: 1, PORTRAIT_DOWN: 2 },
+  getOrientationAsync: async () => 1,
+  addOrientationChangeListener: (listener) => require('./phone').listen('orientation', listener),
   OrientationLock: { PORTRAIT_UP: 3 },
   lockAsync: jest.fn(async () => {}),
   unlockAsync: jest.fn(async () => {}),

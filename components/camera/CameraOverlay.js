@@ -44,7 +44,9 @@ export default function CameraOverlay({ camera, turn, wide, onFreeAreaLayout }) 
             onSettings={() => navigation.navigate('Settings')}
           />
           <View testID="free-area" style={styles.fill} onLayout={onFreeAreaLayout}>
-            {camera.status === 'failed' && <CameraFailure onRetry={camera.restart} />}
+            {['failed', 'overdue'].includes(camera.status) && (
+              <CameraFailure onRetry={camera.restart} />
+            )}
           </View>
           {!sheet && <ChipBar turn={turn} onOpenSheet={setSheetName} />}
         </View>

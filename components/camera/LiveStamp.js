@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
@@ -22,6 +22,12 @@ const CORNERS = {
   bottomRight: { posX: 1, posY: 1 },
 };
 
+/** Android rounds a font up to whole pixels, which would wrap the preview sooner than the photo. */
+function wholePixelMetrics(stamp, shortSide) {
+  const pixels = stampMetrics(stamp, shortSide).fontSize * PixelRatio.get();
+  return stampMetrics(stamp, pixels < 1 ? 0 : (shortSide * Math.floor(pixels)) / pixels);
+}
+
 function spoken({ board, rows }) {
   const boardRows = board?.rows.map(({ label, value }) => `${label} ${value}`) ?? [];
   return [board?.number, board?.phase, ...boardRows, ...rows.map(({ text }) => text)]
@@ -40,7 +46,10 @@ export default function LiveStamp({ area, pictureShortSide, turn, camera }) {
   const stamp = composeStamp({ readings: useLiveReadings(camera), settings, filing });
 
   const frame = uprightSize(area, turn);
-  const metrics = stampMetrics(stamp, Math.min(pictureShortSide, largestShortSide(stamp, frame)));
+  const metrics = wholePixelMetrics(
+    stamp,
+    Math.min(pictureShortSide, largestShortSide(stamp, frame)),
+  );
   const moveTo = (position) => dispatch(settingsChanged(position));
   const { posX, posY } = settings;
   const drag = useStampDrag({ frame, margin: metrics.margin, turn, posX, posY, onRelease: moveTo });

@@ -64,6 +64,10 @@ test('Android’s storage has room for a large library', () => {
   });
 });
 
+test('iOS uses the scene life cycle', () => {
+  expect(nativeFiles().ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+});
+
 test('iOS has exactly our usage strings', () => {
   const usageOf = (plist) =>
     Object.entries(plist)

@@ -32,18 +32,27 @@ describe('the camera view', () => {
   test('the front camera is ready after a flip, and does not mirror its photos', async () => {
     await renderCamera();
     await press('Flip camera');
+    await wait(100);
 
     expect(cameraProps()).toMatchObject({ facing: 'front', mirror: false });
     expect(button('Take photo')).toBeEnabled();
   });
 
+  test('a flip removes the old view before it mounts the new one', async () => {
+    await renderCamera();
+    await press('Flip camera');
+    expect(screen.queryByTestId('expo-camera')).toBeNull();
+  });
+
   test('a camera that fails to start can be retried', async () => {
     phone.camera = 'broken';
     await renderCamera();
+    await wait(8000);
     expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
 
     phone.camera = 'ok';
     await press('Retry');
+    await wait(100);
     expect(button('Take photo')).toBeEnabled();
   });
 
@@ -118,6 +127,7 @@ test.each(['hangs', 'noUri'])(
     await renderCamera();
     await press('Take photo');
     await wait(10_000);
+    await wait(100);
 
     expect(screen.getByText('The camera didn’t take that photo')).toBeOnTheScreen();
     expect(button('Take photo')).toBeEnabled();

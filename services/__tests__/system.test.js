@@ -56,6 +56,15 @@ test('opening a foldable reports a large display', () => {
   expect(onChange).toHaveBeenLastCalledWith({ portrait: false, large: true });
 });
 
+test('a tablet that is upside down counts as portrait only on Android', () => {
+  const onChange = jest.fn();
+  setScreen(820, 1180);
+  const stop = display.watch(onChange);
+  emit('orientation', { orientationInfo: { orientation: 2 } });
+  stop();
+  expect(onChange).toHaveBeenLastCalledWith({ portrait: !isIos, large: true });
+});
+
 test('an intercepted back button does not also leave the screen', () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const onBack = jest.fn();
