@@ -7,10 +7,11 @@ import useColors from '../hooks/useColors';
 import useT from '../hooks/useT';
 import { radius, space } from '../theme';
 import AppText from './AppText';
+import Notice from './Notice';
 import TextButton from './TextButton';
 
 /** The panel of a SheetLayout. Put a text field last: the keyboard scrolls the sheet to its end. */
-export default function Sheet({ title, side, onClose, children }) {
+export default function Sheet({ title, warning, side, onClose, children }) {
   const t = useT();
   const colors = useColors();
   const scroll = useRef(null);
@@ -35,6 +36,11 @@ export default function Sheet({ title, side, onClose, children }) {
           </AppText>
           <TextButton label={t('common.done')} onPress={onClose} />
         </View>
+        {warning && (
+          <View style={styles.content}>
+            <Notice title={warning} />
+          </View>
+        )}
         <ScrollView
           ref={scroll}
           keyboardShouldPersistTaps="handled"

@@ -8,8 +8,8 @@ import Sheet from './Sheet';
 const SIDE_PANEL_FROM = 700;
 
 /**
- * Makes room for a sheet, `{ title, content }` or null, below its children or beside them on a
- * wide screen. It is no native modal, so the screen stays in view and toasts stay on top.
+ * Makes room for a sheet, `{ title, warning, content }` or null, below its children or beside them
+ * when wide. It is no native modal, so the screen stays in view and toasts stay on top.
  */
 export default function SheetLayout({ sheet, onClose, dimmed, children }) {
   const t = useT();
@@ -38,7 +38,13 @@ export default function SheetLayout({ sheet, onClose, dimmed, children }) {
             )}
           </View>
           {sheet && (
-            <Sheet key={sheet.title} title={sheet.title} side={side} onClose={onClose}>
+            <Sheet
+              key={sheet.title}
+              title={sheet.title}
+              warning={sheet.warning}
+              side={side}
+              onClose={onClose}
+            >
               {sheet.content}
             </Sheet>
           )}

@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import useColors from '../hooks/useColors';
 import { radius, size, space, typography } from '../theme';
-import { countCharacters, limitText } from '../utils/text';
+import { countCharacters, limitEdit } from '../utils/text';
 import AppText from './AppText';
 
 /**
@@ -36,7 +36,7 @@ export default function TextField({
       <TextInput
         aria-label={label}
         value={value}
-        onChangeText={(text) => onChange(limitText(text, limit, { multiline }))}
+        onChangeText={(text) => onChange(limitEdit(value, text, limit, { multiline }))}
         multiline={multiline}
         enterKeyHint={multiline ? 'enter' : 'done'}
         placeholderTextColor={colors.secondary}

@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { answerOf, getConditions, onConditions } from './conditions';
@@ -15,6 +16,8 @@ async function overNetwork(name) {
 async function reverseGeocode(lat, lng, language, { areaOnly }) {
   return (await overNetwork('address')) ?? ADDRESSES[language][areaOnly ? 'area' : 'street'];
 }
+
+const getWeather = () => pTimeout(overNetwork('weather'), { milliseconds: 5000 });
 
 function AdBanner({ consent, onLoad, onFail }) {
   const shows = useSyncExternalStore(onConditions, getConditions).ad === 'show';
@@ -34,4 +37,4 @@ const styles = StyleSheet.create({
 });
 
 /** The three services that are faked on a phone as well as in a browser. */
-export default { AdBanner, reverseGeocode, getWeather: () => overNetwork('weather') };
+export default { AdBanner, reverseGeocode, getWeather };

@@ -46,7 +46,7 @@ test('with every field off, the photo is saved with no stamp', async ({ phone })
   await phone.tap('Template: Standard');
   for (const field of ['Date', 'Time', 'Address', 'Coordinates', 'Altitude'])
     await phone.toggle(field);
-  await expect(phone.text('No fields selected')).toBeVisible();
+  await expect(phone.text('No fields selected')).toBeInViewport();
   await phone.tap('Done');
 
   expect((await shootAndInspect(phone)).box).toBeNull();

@@ -12,6 +12,26 @@ test('switching to Korean changes the screens, the stamp and the address at once
   await expect(phone.stamp).toContainText(/서울특별시 중구 세종대로 110.*고도 38 m/);
 });
 
+test('Settings says when addresses will not follow the chosen language', async ({ phone }) => {
+  const hint = phone.button(/^(Addresses follow|주소는 시스템 언어)/);
+  await phone.start();
+  await phone.tap('Settings');
+  await phone.choose('English');
+  await expect(hint).toBeHidden();
+  await phone.choose('한국어');
+
+  await expect(hint).toBeVisible();
+});
+
+for (const place of ['Template: Standard', 'Settings']) {
+  test(`"${place}" credits Open-Meteo`, async ({ phone }) => {
+    await phone.start();
+    await phone.tap(place);
+
+    await expect(phone.text(/Open-Meteo\.com \(CC BY 4\.0\)/)).toBeVisible();
+  });
+}
+
 test('the sample stamp follows the formats', async ({ phone }) => {
   await phone.start();
   await phone.tap('Settings');

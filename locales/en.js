@@ -78,7 +78,6 @@ export default {
     chip: 'Template: %{name}',
     fields: 'Fields',
     noFields: 'No fields selected',
-    noFieldsHint: 'Photos are saved without a stamp.',
     noValue: 'Nothing to print right now',
     textPlaceholder: 'Level 3 slab, before pour',
     textOff: 'Switch on Custom text to print this.',
@@ -354,8 +353,8 @@ export default {
   privacy: {
     title: 'Privacy and ad consent',
     phone: {
-      title: 'Your photos stay on this phone',
-      body: 'Nalmark has no account and no server. A photo leaves only when you share it, and its file holds a position only if its stamp prints one.',
+      title: 'Nalmark uploads no photos',
+      body: 'There is no account and no server, though your photo library may have a backup of its own. A photo’s file holds a position only if its stamp prints one.',
     },
     weather: {
       title: 'Weather',

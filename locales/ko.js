@@ -78,7 +78,6 @@ export default {
     chip: '템플릿: %{name}',
     fields: '표시 항목',
     noFields: '선택한 항목이 없습니다',
-    noFieldsHint: '사진이 스탬프 없이 저장됩니다.',
     noValue: '지금은 표시할 값이 없습니다',
     textPlaceholder: '3층 슬래브 타설 전',
     textOff: '메모 항목을 켜면 사진에 표시됩니다.',
@@ -314,7 +313,7 @@ export default {
     copy: { address: '주소 복사', latlng: '좌표 복사' },
     openMap: '지도에서 보기',
     accuracy: '정확도',
-    simulated: '다른 앱이 지정한 위치라고 기기가 알렸습니다.',
+    simulated: '다른 앱에서 설정한 모의 위치로 확인되었습니다.',
     camera: '카메라',
     rear: '후면',
     front: '전면',
@@ -340,7 +339,7 @@ export default {
     },
     use24h: { true: '24시간', false: '12시간' },
     coordFormat: { decimal: '십진수', dms: '도분초' },
-    units: { metric: '미터법 (m, °C)', imperial: '야드법 (ft, °F)' },
+    units: { metric: '미터법 (m, °C)', imperial: '야드파운드법 (ft, °F)' },
     language: { system: '시스템', ko: '한국어', en: 'English' },
     resetPosition: '스탬프 위치 초기화',
     resetPositionHint: '왼쪽 아래로 되돌립니다',
@@ -353,8 +352,8 @@ export default {
   privacy: {
     title: '개인정보 및 광고 동의',
     phone: {
-      title: '사진은 이 기기에만 저장됩니다',
-      body: '날마크에는 계정도 서버도 없습니다. 사진은 직접 공유할 때만 전송되며, 스탬프에 좌표가 표시된 사진에만 파일에 위치가 기록됩니다.',
+      title: '날마크는 사진을 업로드하지 않습니다',
+      body: '계정도 서버도 없습니다. 다만 사진 보관함의 자체 백업은 적용될 수 있습니다. 위치 정보는 스탬프에 좌표가 표시된 사진의 파일에만 기록됩니다.',
     },
     weather: {
       title: '날씨',
@@ -377,7 +376,7 @@ export default {
     restart: '다시 시작',
     newerData: {
       title: '날마크를 업데이트해 주세요',
-      reason: '더 새로운 버전에서 저장한 데이터입니다. 데이터는 그대로 두었습니다.',
+      reason: '상위 버전에서 저장한 데이터입니다. 데이터는 그대로 두었습니다.',
     },
     unreadable: {
       title: '데이터를 열지 못했습니다',

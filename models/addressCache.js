@@ -7,9 +7,13 @@ import { entriesNear, entryAt } from './placeCache';
 const SAME_PLACE_M = 25;
 const NEARBY_M = 200;
 
-function nearestEntry(cache, { fix, language, now }) {
+// The phone's geocoder answers in the system's language, whichever one it is asked for.
+function nearestEntry(cache, { fix, language, systemLanguage, now }) {
   const usable = entriesNear(cache, fix, now, { metres: NEARBY_M, maxAge: DAY }).filter(
-    (entry) => entry.language === language && entry.areaOnly === fix.coarse,
+    (entry) =>
+      entry.language === language &&
+      entry.systemLanguage === systemLanguage &&
+      entry.areaOnly === fix.coarse,
   );
   return minBy(usable, (entry) => metresBetween(entry, fix));
 }
@@ -28,6 +32,6 @@ export function needsAddress(cache, request) {
   return !entry || !isAt(entry, request.fix);
 }
 
-export function addressEntry(address, { fix, language, now }) {
-  return { ...entryAt(fix, now, 4), language, areaOnly: fix.coarse, address };
+export function addressEntry(address, { fix, language, systemLanguage, now }) {
+  return { ...entryAt(fix, now, 4), language, systemLanguage, areaOnly: fix.coarse, address };
 }

@@ -12,6 +12,7 @@ import {
   writeTiff,
 } from '../utils/tiff';
 import { formatMoment, formatUtcOffset } from '../utils/time';
+import { isPoor } from './fix';
 import { printedValues, readingsOf } from './photo';
 
 const MAIN = {
@@ -44,6 +45,7 @@ const GPS = {
   Altitude: 6,
   ImgDirectionRef: 16,
   ImgDirection: 17,
+  HPositioningError: 31,
 };
 
 export const UPRIGHT = 1;
@@ -56,7 +58,10 @@ function angle(value) {
   return rationals([degrees, 1], [minutes, 1], [parts, 1000]);
 }
 
-function gpsDirectory({ position, altitudeM, headingDeg }) {
+function gpsDirectory(photo) {
+  // Tags can't say "simulated", and a photo library would map the place as fact.
+  if (photo.mocked) return null;
+  const { position, altitudeM, headingDeg } = printedValues(photo);
   if (!position && altitudeM == null && headingDeg == null) return null;
   const tags = { [GPS.VersionID]: bytes(2, 3, 0, 0) };
   if (position) {
@@ -64,6 +69,7 @@ function gpsDirectory({ position, altitudeM, headingDeg }) {
     tags[GPS.Latitude] = angle(position.lat);
     tags[GPS.LongitudeRef] = ascii(position.lng < 0 ? 'W' : 'E');
     tags[GPS.Longitude] = angle(position.lng);
+    if (isPoor(photo)) tags[GPS.HPositioningError] = rationals([Math.round(photo.accuracyM), 1]);
   }
   if (altitudeM != null) {
     tags[GPS.AltitudeRef] = bytes(altitudeM < 0 ? 1 : 0);
@@ -97,7 +103,7 @@ export function buildExif(photo, { width, height, orientation }) {
     [MAIN.ResolutionUnit]: short(2),
     [MAIN.YCbCrPositioning]: short(1),
   };
-  const gps = gpsDirectory(printedValues(photo));
+  const gps = gpsDirectory(photo);
   if (gps) tags[MAIN.Gps] = gps;
   return writeTiff(tags);
 }

@@ -13,16 +13,21 @@ const POOR_ACCURACY_M = 100;
 export const isPoor = (fix) => fix.accuracyM > POOR_ACCURACY_M;
 
 export function isFresh(fix, now) {
-  return fix != null && isRecent(fix.at, now, fix.coarse ? COARSE_FIX_MAX_AGE : FIX_MAX_AGE);
+  if (!fix) return false;
+  // One from the future is from before the clock was set back, so it gets no long life.
+  return isRecent(fix.at, now, fix.coarse && fix.at < now ? COARSE_FIX_MAX_AGE : FIX_MAX_AGE);
+}
+
+function outranks(good, other, now) {
+  return isPoor(other) && other.accuracyM > good.accuracyM && isRecent(good.at, now, GOOD_FIX_HOLD);
 }
 
 /** Whether a fix that just arrived should take the place of the current one. */
 export function replaces(next, current, now) {
   if (!isFresh(next, now)) return false;
   if (!isFresh(current, now)) return true;
-  if (next.at < current.at) return false;
-  const isWorse = isPoor(next) && next.accuracyM > current.accuracyM;
-  return !(isWorse && isRecent(current.at, now, GOOD_FIX_HOLD));
+  if (outranks(current, next, now)) return false;
+  return outranks(next, current, now) || next.at >= current.at || current.at > now;
 }
 
 /** What may be kept of a fix when the user allows only an approximate location. */

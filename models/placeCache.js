@@ -1,5 +1,5 @@
 import { metresBetween } from '../utils/coordinates';
-import { isRecent } from '../utils/time';
+import { DAY, isRecent } from '../utils/time';
 
 // What the address and weather caches share: a list of { key, lat, lng, fetchedAt }, newest first.
 
@@ -21,8 +21,13 @@ export function entriesNear(cache, fix, now, { metres, maxAge }) {
   );
 }
 
+/** An expired entry is no use, and would only be a trail of where the user has been. */
+export function withoutExpired(cache, now) {
+  return cache.filter(({ fetchedAt }) => isRecent(Date.parse(fetchedAt), now, DAY));
+}
+
 export function withEntry(cache, entry) {
-  const others = cache.filter(
+  const others = withoutExpired(cache, Date.parse(entry.fetchedAt)).filter(
     ({ key, language }) => key !== entry.key || language !== entry.language,
   );
   return [entry, ...others].slice(0, MAX_ENTRIES);

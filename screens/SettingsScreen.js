@@ -10,6 +10,7 @@ import { useServices } from '../contexts/ServicesContext';
 import useT from '../hooks/useT';
 import { CHOICES, DEFAULT_POSITION } from '../models/settings';
 import { version } from '../package.json';
+import { selectSystemLanguage } from '../store/device';
 import { informed } from '../store/notices';
 import { selectLanguage, settingsChanged } from '../store/settings';
 
@@ -32,7 +33,7 @@ export default function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const { permissions } = useServices();
   const addressesDiffer = useSelector(
-    (state) => selectLanguage(state) !== state.device.locale.languages[0],
+    (state) => selectLanguage(state) !== selectSystemLanguage(state),
   );
 
   function resetPosition() {

@@ -44,6 +44,7 @@ export const {
 export default slice.reducer;
 
 export const selectForeground = (state) => state.device.foreground;
+export const selectSystemLanguage = (state) => state.device.locale.languages[0];
 export const selectPermission = (state, name) => state.device.permissions[name];
 
 export function selectAllowed(state, name) {

@@ -1,5 +1,6 @@
 import isPlainObject from 'lodash/isPlainObject';
-import { isCache } from '../models/placeCache';
+import noop from 'lodash/noop';
+import { isCache, withoutExpired } from '../models/placeCache';
 import { isProjectList } from '../models/project';
 import { restoreSettings } from '../models/settings';
 import { DAMAGED, FORMAT_VERSION } from './database';
@@ -39,7 +40,10 @@ function loadCaches() {
     // A cache that can't be read simply fills again.
     async function read(key) {
       const cache = await database.read(key, isCache).catch(() => DAMAGED);
-      return Array.isArray(cache) ? cache : [];
+      if (!Array.isArray(cache)) return [];
+      const kept = withoutExpired(cache, Date.now());
+      if (kept.length < cache.length) database.write(key, kept).catch(noop);
+      return kept;
     }
     const [address, weather] = await Promise.all([read('addresses'), read('weather')]);
     dispatch(cachesRestored({ address, weather }));

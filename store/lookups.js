@@ -2,6 +2,7 @@ import pTimeout from 'p-timeout';
 import { addressEntry, needsAddress } from '../models/addressCache';
 import { needsWeather, weatherEntry } from '../models/weatherCache';
 import { MINUTE, SECOND, isRecent } from '../utils/time';
+import { selectSystemLanguage } from './device';
 import { lookupFailed, lookupStarted, lookupSucceeded, selectFix } from './readings';
 import { selectLanguage } from './settings';
 
@@ -40,7 +41,12 @@ function lookUpIfDue(kind) {
   return async (dispatch, getState, services) => {
     const state = getState();
     const now = Date.now();
-    const request = { fix: selectFix(state, now), language: selectLanguage(state), now };
+    const request = {
+      fix: selectFix(state, now),
+      language: selectLanguage(state),
+      systemLanguage: selectSystemLanguage(state),
+      now,
+    };
     if (!isDue(kind, state, request)) return;
 
     dispatch(lookupStarted({ kind, now }));

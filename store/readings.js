@@ -5,7 +5,7 @@ import { lensBearing } from '../models/bearing';
 import { isFresh, isPoor } from '../models/fix';
 import { withEntry } from '../models/placeCache';
 import { findWeather } from '../models/weatherCache';
-import { onlineChanged, selectAllowed, selectPermission } from './device';
+import { onlineChanged, selectAllowed, selectPermission, selectSystemLanguage } from './device';
 import { selectLanguage } from './settings';
 
 const IDLE = { pending: false, triedAt: 0, failures: 0 };
@@ -79,7 +79,7 @@ export function selectFix(state, now) {
 /** A fix with the address and weather that are already known for it. Nothing is waited for. */
 export function selectPlace(state, { fix, now, fields, language }) {
   const { caches } = state.readings;
-  const request = { fix, now, language };
+  const request = { fix, now, language, systemLanguage: selectSystemLanguage(state) };
   return {
     fix,
     address: fix && fields.address ? findAddress(caches.address, request) : null,

@@ -2,7 +2,7 @@ import composeStamp from '../fields/composeStamp';
 import { UPRIGHT, buildExif, readOrientation, shownSize } from '../models/exif';
 import { createPhoto } from '../models/photo';
 import { reducedSize, showsCapture } from '../models/picture';
-import { hasEndMarker, readPixelSize, replaceMetadata } from '../utils/jpeg';
+import { hasEndMarker, readPixelSize, replaceMetadata, withoutTrailer } from '../utils/jpeg';
 import { rawUriOf } from './shots';
 
 const NO_STAMP = { board: null, rows: [], fieldsShown: [] };
@@ -56,7 +56,7 @@ async function stampedJpeg(shot, stage, services) {
 export default async function renderShot(shot, stage, services) {
   // Saving without a stamp is the way out when drawing fails, so it leaves the pixels alone.
   const picture = shot.unstamped
-    ? await services.files.read(rawUriOf(shot, services.files))
+    ? withoutTrailer(await services.files.read(rawUriOf(shot, services.files)))
     : await stampedJpeg(shot, stage, services);
   const pixels = {
     ...readPixelSize(picture),

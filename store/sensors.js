@@ -10,6 +10,7 @@ import { bearingChanged, fixAccepted, selectCoarseOnly } from './readings';
 // Each watch runs until the function that it returns is called.
 
 const RENEW_FIX_AFTER = 20 * SECOND;
+const RENEW_PAUSE = 5 * SECOND;
 const SWITCH_CHECK_INTERVAL = 3 * SECOND;
 
 function receiveFix(reported) {
@@ -27,13 +28,17 @@ export function watchLocation() {
   return (dispatch, getState, { location }) => {
     let stopped = false;
     let renewing = false;
+    let renewedAt = 0;
     const onFix = (fix) => !stopped && dispatch(receiveFix(fix));
 
     // iOS sends nothing while the phone stands still, so ask before the fix goes stale.
     async function renewAgeingFix() {
       const { fix } = getState().readings;
-      if (renewing || (fix && isRecent(fix.at, Date.now(), RENEW_FIX_AFTER))) return;
+      const now = Date.now();
+      if (renewing || isRecent(renewedAt, now, RENEW_PAUSE)) return;
+      if (fix && isRecent(fix.at, now, RENEW_FIX_AFTER)) return;
       renewing = true;
+      renewedAt = now;
       await location.requestFix().then(onFix, noop);
       renewing = false;
     }

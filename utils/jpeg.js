@@ -36,6 +36,13 @@ export function hasEndMarker(jpeg) {
   return readUint16(jpeg, jpeg.length - 2) === 0xffd9;
 }
 
+/** Cameras append their own data after the picture. Inside it, 0xff is never followed by 0xd9. */
+export function withoutTrailer(jpeg) {
+  let offset = jpeg.length - split(jpeg).scan.length;
+  while (offset >= 0 && jpeg[offset + 1] !== 0xd9) offset = jpeg.indexOf(0xff, offset + 1);
+  return offset < 0 ? jpeg : jpeg.subarray(0, offset + 2);
+}
+
 /** The size of the stored pixels, before any EXIF orientation. */
 export function readPixelSize(jpeg) {
   const { bytes } = split(jpeg).segments.find(({ marker }) => START_OF_FRAME.includes(marker));

@@ -32,6 +32,21 @@ export function limitText(text, limit, { multiline = false } = {}) {
   return kept;
 }
 
+/** Like `limitText`, but an edit in the middle loses its own excess and not the text's end. */
+export function limitEdit(before, after, limit, options) {
+  const [old, edited] = [before, after].map((text) => [...splitGraphemes(text)]);
+  if (edited.length <= limit) return limitText(after, limit, options);
+
+  const unchangedStart = old.findIndex((character, index) => character !== edited[index]);
+  const end = [];
+  while (unchangedStart >= 0 && old.length > unchangedStart && old.at(-1) === edited.at(-1)) {
+    end.unshift(old.pop());
+    edited.pop();
+  }
+  const start = limitText(edited.join(''), limit - end.length, options);
+  return limitText(start + end.join(''), limit, options);
+}
+
 export function tidySpaces(text) {
   return text.replace(/\s+/g, ' ').trim();
 }

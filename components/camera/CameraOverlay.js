@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import useT from '../../hooks/useT';
 import SheetLayout from '../SheetLayout';
 import CameraFailure from './CameraFailure';
@@ -17,11 +18,16 @@ export default function CameraOverlay({ camera, turn, wide, onFreeAreaLayout }) 
   const t = useT();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const noFields = useSelector((state) => !Object.values(state.settings.fields).includes(true));
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
 
   const sheet = {
-    template: { title: t('templates.title'), content: <TemplateEditor camera={camera.lens} /> },
+    template: {
+      title: t('templates.title'),
+      warning: noFields && t('templates.noFields'),
+      content: <TemplateEditor camera={camera.lens} />,
+    },
     project: { title: t('projects.title'), content: <ProjectSwitcher onDone={closeSheet} /> },
     location: { title: t('status.locationTitle'), content: <LocationHelp onSolved={closeSheet} /> },
   }[sheetName];

@@ -12,7 +12,6 @@ import {
   templateChosen,
 } from '../../store/settings';
 import Card from '../Card';
-import Notice from '../Notice';
 import RadioRow from '../RadioRow';
 import SwitchRow from '../SwitchRow';
 import TextField from '../TextField';
@@ -60,9 +59,7 @@ export default function TemplateEditor({ camera }) {
         ))}
       </Card>
       <FieldSwitches camera={camera} />
-      {!Object.values(fields).includes(true) && (
-        <Notice title={t('templates.noFields')} subtitle={t('templates.noFieldsHint')} />
-      )}
+
       <TextField
         label={t('fields.customText')}
         placeholder={t('templates.textPlaceholder')}

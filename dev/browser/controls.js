@@ -6,7 +6,11 @@ import { libraryFiles, removeFromLibrary, sharedFiles } from './library';
 export default function installControls() {
   setConditions(JSON.parse(localStorage.getItem('conditions') ?? '{}'));
   onConditions(() => localStorage.setItem('conditions', JSON.stringify(getConditions())));
-  setConditions(JSON.parse(new URLSearchParams(location.search).get('conditions') ?? '{}'));
+  const url = new URL(location.href);
+  setConditions(JSON.parse(url.searchParams.get('conditions') ?? '{}'));
+  // Otherwise a reload would undo whatever is set from here on.
+  url.searchParams.delete('conditions');
+  history.replaceState(null, '', url);
 
   window.preview = {
     set: setConditions,

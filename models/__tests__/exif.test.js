@@ -1,6 +1,6 @@
 import { examplePhoto } from '../../__tests__/support/examples';
 import { fakeJpeg, pictureIn, tagsIn } from '../../__tests__/support/fakeJpeg';
-import { replaceMetadata } from '../../utils/jpeg';
+import { replaceMetadata, withoutTrailer } from '../../utils/jpeg';
 import { buildExif, readOrientation } from '../exif';
 
 const PIXELS = { width: 3024, height: 4032, orientation: 1 };
@@ -28,6 +28,19 @@ test('the camera’s own tags do not pass through', async () => {
 test('a Minimal photo with an address has no GPS tags', async () => {
   const names = Object.keys(await tagsOf({ template: 'minimal' }));
   expect(names.filter((name) => name.startsWith('GPS'))).toEqual([]);
+});
+
+test('what a camera appends after the picture is cut off', () => {
+  const jpeg = fakeJpeg(PIXELS);
+  expect(withoutTrailer(Uint8Array.from([...jpeg, ...jpeg]))).toEqual(jpeg);
+});
+
+test('a simulated position is not tagged', async () => {
+  expect(await tagsOf({ fix: { mocked: true } })).not.toHaveProperty('GPSLatitude');
+});
+
+test('a poor position is tagged with its error', async () => {
+  expect(await tagsOf({ fix: { accuracyM: 900 } })).toMatchObject({ GPSHPositioningError: 900 });
 });
 
 test('south and west are given as references', async () => {

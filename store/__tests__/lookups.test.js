@@ -39,6 +39,22 @@ test('a change of language looks the same place up again, in that language', asy
   expect(reverseGeocode.mock.calls.map((call) => call[2])).toEqual(['en', 'ko']);
 });
 
+test('a change of the system’s language looks the same place up again', async () => {
+  app.dispatch(settingsChanged({ language: 'ko' }));
+  await standStill(2);
+  phone.locales = [{ languageCode: 'ko' }];
+  emit('appState', 'active');
+  await standStill(2);
+  expect(reverseGeocode).toHaveBeenCalledTimes(2);
+});
+
+test('a launch erases places that were looked up over a day ago', async () => {
+  await sendFix();
+  jest.setSystemTime(Date.now() + 25 * 3600_000);
+  await launchStore();
+  expect([...phone.storage.values()].join()).not.toContain('37.5665');
+});
+
 test('a geocoder that has not answered is not asked again', async () => {
   reverseGeocode.mockImplementation(never);
   await standStill(30);

@@ -2,6 +2,8 @@ import * as Location from 'expo-location';
 import launchStore, { pass, sendFix, storedPhotos } from '../../__tests__/support/launchStore';
 import { NOW, emit, phone, position } from '../../__tests__/support/phone';
 import { permissionsRead } from '../device';
+import { takeReadings } from '../readings';
+import { watchCompass } from '../sensors';
 
 let app;
 beforeEach(async () => {
@@ -44,6 +46,49 @@ test.each([
   await pass(heldFor * 1000);
   await sendFix({ accuracy: next });
   expect(app.readings().fix.accuracyM).toBe(kept);
+});
+
+test.each([
+  [8, 8],
+  [900, 5],
+])('±%d m, then an older ±5 m that arrives late, leaves ±%d m', async (first, kept) => {
+  await sendFix({ accuracy: first, age: 1000 });
+  await sendFix({ accuracy: 5, age: 2000 });
+  expect(app.readings().fix.accuracyM).toBe(kept);
+});
+
+test('new fixes are taken after the clock is set back a little', async () => {
+  await sendFix({ latitude: 1 });
+  jest.setSystemTime(NOW - 25_000);
+  await sendFix({ latitude: 2 });
+  expect(app.readings().fix.lat).toBe(2);
+});
+
+test('the record keeps the doubts about its position', async () => {
+  await sendFix({ accuracy: 900, mocked: true });
+  await app.shoot();
+  expect(storedPhotos()[0]).toMatchObject({ mocked: true, addressNear: true });
+});
+
+describe('with the rear lens to the east', () => {
+  let stop;
+  beforeEach(() => {
+    stop = app.dispatch(watchCompass());
+    emit('acceleration', { x: 0, y: 1, z: 0 });
+    emit('magneticField', { x: -30, y: -40, z: 0 });
+  });
+
+  test.each([
+    ['rear', 90],
+    ['front', 270],
+  ])('the %s camera faces %d°', (camera, bearing) => {
+    expect(app.dispatch(takeReadings(camera)).headingDeg).toBe(bearing);
+  });
+
+  test('the bearing is forgotten when the compass stops', () => {
+    stop();
+    expect(app.readings().headingDeg).toBeNull();
+  });
 });
 
 describe('a shot with no fresh fix', () => {
@@ -118,7 +163,12 @@ describe('with coarse location only', () => {
     allowOnlyCoarse();
     await sendFix({ accuracy: 2000 });
     await app.shoot();
-    expect(storedPhotos()[0]).toMatchObject({ lat: 37.57, lng: 126.98, address: 'Jung-gu, Seoul' });
+    expect(storedPhotos()[0]).toMatchObject({
+      lat: 37.57,
+      lng: 126.98,
+      altitudeM: null,
+      address: 'Jung-gu, Seoul',
+    });
   });
 
   test.each([

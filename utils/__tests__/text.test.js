@@ -1,4 +1,4 @@
-import { countCharacters, limitText } from '../text';
+import { countCharacters, limitEdit, limitText } from '../text';
 
 test.each([
   [60, 60],
@@ -6,6 +6,14 @@ test.each([
   [70, 60],
 ])('of %d characters, %d are kept', (typed, kept) => {
   expect(limitText('a'.repeat(typed), 60)).toHaveLength(kept);
+});
+
+test.each([
+  ['meter 4821', 'Bldg meter 4821', 'Blmeter 4821'],
+  ['meter 4821', 'meter 4821 north', 'meter 4821 n'],
+  ['meter 4821', 'water main, west', 'water main, '],
+])('editing %j into %j keeps %j of 12', (before, after, kept) => {
+  expect(limitEdit(before, after, 12)).toBe(kept);
 });
 
 test('an emoji at the limit is kept whole', () => {
