@@ -17,7 +17,7 @@ export async function captureRef(view, options) {
     drawn: true,
   });
 
-  const path = `/tmp/${uniqueId()}.jpg`;
+  const path = `${uniqueId(isIos ? '/tmp/' : '/cache/ReactNative-snapshot-image')}.jpg`;
   const uri = writeFile(`file://${path}`, phone.snapshot === 'cutOff' ? jpeg.slice(0, -2) : jpeg);
   return isIos ? path : uri;
 }

@@ -8,6 +8,9 @@ export function createShot(frozen) {
   return { ...frozen, attempts: 0, failed: false, unstamped: false, file: null, assetId: null };
 }
 
+/** `file` is noted just before the library is asked to save, which a kill may not have stopped. */
+export const mayBeSaved = (shot) => shot.file !== null;
+
 export function isShot(value) {
   return (
     typeof value?.id === 'string' &&

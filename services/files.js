@@ -60,6 +60,9 @@ export async function empty(folder) {
 
 export async function sweep() {
   await Promise.all(TEMPORARY_FOLDERS.map(empty));
+  // On Android, view-shot writes straight into the cache.
+  const loose = new Directory(Paths.cache).list();
+  for (const file of loose) if (file.name.startsWith('ReactNative-snapshot-image')) file.delete();
 }
 
 export function freeBytes() {

@@ -26,14 +26,18 @@ export default function createDatabase(storage) {
   const inOrder = pLimit(1);
   const lastWritten = new Map();
 
+  /** Resolves to the value, to undefined if there is none, or to DAMAGED. */
+  async function read(key, isValid) {
+    const text = await storage.get(key);
+    return text == null ? undefined : parse(text, isValid);
+  }
+
   return {
     keys: () => storage.keys(),
+    read,
 
-    /** Resolves to the value, to undefined if there is none, or to DAMAGED. */
-    async read(key, isValid) {
-      const text = await storage.get(key);
-      return text == null ? undefined : parse(text, isValid);
-    },
+    /** Like `read`, but a value that the storage fails to give counts as DAMAGED too. */
+    tryRead: (key, isValid) => read(key, isValid).catch(() => DAMAGED),
 
     /** Skips a value that is already stored, so callers can write whenever they need to be sure. */
     write: (key, value) =>

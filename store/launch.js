@@ -14,11 +14,12 @@ import { settingsChanged } from './settings';
 
 function loadSettings() {
   return async (dispatch, getState, { database }) => {
-    const stored = await database.read('settings', isPlainObject);
+    const stored = await database.tryRead('settings', isPlainObject);
     const { settings, damaged } = restoreSettings(isPlainObject(stored) ? stored : {});
     dispatch(settingsChanged(settings));
     if (damaged || stored === DAMAGED) {
       dispatch(warned('notices.settingsDamaged', 'notices.settingsDamagedHint'));
+      database.write('settings', settings).catch(noop);
     }
   };
 }
@@ -39,7 +40,7 @@ function loadCaches() {
   return async (dispatch, getState, { database }) => {
     // A cache that can't be read simply fills again.
     async function read(key) {
-      const cache = await database.read(key, isCache).catch(() => DAMAGED);
+      const cache = await database.tryRead(key, isCache);
       if (!Array.isArray(cache)) return [];
       const kept = withoutExpired(cache, Date.now());
       if (kept.length < cache.length) database.write(key, kept).catch(noop);

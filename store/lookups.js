@@ -1,6 +1,6 @@
-import pTimeout from 'p-timeout';
 import { addressEntry, needsAddress } from '../models/addressCache';
 import { needsWeather, weatherEntry } from '../models/weatherCache';
+import inTime from '../utils/inTime';
 import { MINUTE, SECOND, isRecent } from '../utils/time';
 import { selectSystemLanguage } from './device';
 import { lookupFailed, lookupStarted, lookupSucceeded, selectFix } from './readings';
@@ -17,7 +17,7 @@ const LOOKUPS = {
     async fetchEntry(request, { reverseGeocode }) {
       const { fix, language } = request;
       const address = reverseGeocode(fix.lat, fix.lng, language, { areaOnly: fix.coarse });
-      return addressEntry(await pTimeout(address, { milliseconds: GEOCODER_TIMEOUT }), request);
+      return addressEntry(await inTime(address, GEOCODER_TIMEOUT), request);
     },
   },
   weather: {

@@ -1,12 +1,13 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import noop from 'lodash/noop';
+import range from 'lodash/range';
 import { groupByDay } from '../models/gallery';
 import { PAGE_SIZE, isPage } from '../models/photo';
 import { searchTextOf } from '../models/search';
-import { DAMAGED, PAGE_PREFIX, suffixesOf } from './database';
+import { PAGE_PREFIX, suffixesOf } from './database';
 import { changeFailed, informed } from './notices';
 
-// Two, so that the gallery opens full and a resumed shot finds a record that it already wrote.
+// Two, so that the gallery opens full even when the last page has just begun.
 const PAGES_AT_LAUNCH = 2;
 const MAX_PAGES_AT_ONCE = 50;
 
@@ -21,9 +22,9 @@ const slice = createSlice({
     unreadable: [],
   },
   reducers: {
-    pagesListed(state, { payload: numbers }) {
-      state.unloaded = numbers;
-      state.lastPage = numbers[0] ?? 0;
+    pagesListed(state, { payload: lastPage }) {
+      state.unloaded = range(lastPage, 0, -1);
+      state.lastPage = lastPage;
     },
     pagesRead(state, { payload: pages }) {
       for (const { number, photos } of pages) {
@@ -58,7 +59,7 @@ export const selectLatestPhoto = createSelector([selectPages], (pages) =>
 );
 
 async function readPage(number, database) {
-  const photos = await database.read(PAGE_PREFIX + number, isPage).catch(() => DAMAGED);
+  const photos = await database.tryRead(PAGE_PREFIX + number, isPage);
   if (!Array.isArray(photos)) return { number, photos: null };
   // Prepared a page at a time, so that the first letter of a search does not pay for them all.
   photos.forEach(searchTextOf);
@@ -75,10 +76,12 @@ function loadPages(count) {
 }
 
 export function openPages(keys) {
-  return (dispatch) => {
-    const numbers = suffixesOf(keys, PAGE_PREFIX).map(Number);
-    dispatch(pagesListed(numbers.sort((a, b) => b - a)));
-    return dispatch(loadPages(PAGES_AT_LAUNCH));
+  return async (dispatch, getState, { database }) => {
+    // iOS forgets a key that it once failed to read, so the keys alone may lack the last page.
+    const noted = await database.tryRead('lastPage', Number.isInteger);
+    const numbers = [noted, ...suffixesOf(keys, PAGE_PREFIX).map(Number)].filter(Number.isInteger);
+    dispatch(pagesListed(Math.max(0, ...numbers)));
+    await dispatch(loadPages(PAGES_AT_LAUNCH));
   };
 }
 
@@ -94,24 +97,29 @@ export function loadAllPhotos() {
 /** The state changes only after the write, so the screens never show what is not stored. */
 function writePage(number, photos) {
   return async (dispatch, getState, { database }) => {
-    const key = PAGE_PREFIX + number;
-    await (photos.length > 0 ? database.write(key, photos) : database.remove(key));
+    await database.write(PAGE_PREFIX + number, photos);
     dispatch(pageWritten({ number, photos: Object.freeze(photos) }));
   };
 }
 
-/** Appends a record to the last page, unless it was already added before a kill. */
+export function hasRecord(id) {
+  return async (dispatch, getState) => {
+    await dispatch(loadAllPhotos());
+    return Object.values(selectPages(getState())).some((page) =>
+      page.some((photo) => photo.id === id),
+    );
+  };
+}
+
 export function addPhoto(photo) {
   return (dispatch, getState, { database }) =>
     database.exclusively(async () => {
       const { pages, lastPage } = getState().photos;
-      const recent = Object.values(pages).slice(-PAGES_AT_LAUNCH).flat();
-      if (recent.some(({ id }) => id === photo.id)) return;
-
       // An unreadable page is not among `pages`, so it is never written over.
       const hasRoom = lastPage in pages && pages[lastPage].length < PAGE_SIZE;
-      if (hasRoom) await dispatch(writePage(lastPage, [...pages[lastPage], photo]));
-      else await dispatch(writePage(lastPage + 1, [photo]));
+      const number = hasRoom ? lastPage : lastPage + 1;
+      await dispatch(writePage(number, [...(pages[number] ?? []), photo]));
+      await database.write('lastPage', number);
     });
 }
 

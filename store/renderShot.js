@@ -2,6 +2,7 @@ import composeStamp from '../fields/composeStamp';
 import { UPRIGHT, buildExif, readOrientation, shownSize } from '../models/exif';
 import { createPhoto } from '../models/photo';
 import { reducedSize, showsCapture } from '../models/picture';
+import inTime from '../utils/inTime';
 import { hasEndMarker, readPixelSize, replaceMetadata, withoutTrailer } from '../utils/jpeg';
 import { rawUriOf } from './shots';
 
@@ -23,12 +24,12 @@ async function openWithinLimit(uri, images) {
 }
 
 async function snapshotOnStage(shot, stage, { files, images, takeSnapshot }) {
-  const image = await openWithinLimit(rawUriOf(shot, files), images);
+  const image = await inTime(openWithinLimit(rawUriOf(shot, files), images));
   try {
     const { width, height } = image;
     const { posX, posY } = shot.settings;
     const view = await stage.show({ image, width, height, posX, posY, stamp: stampOf(shot) });
-    return await takeSnapshot(view);
+    return await inTime(takeSnapshot(view));
   } finally {
     stage.clear();
     image.release();
@@ -41,8 +42,8 @@ async function stampedJpeg(shot, stage, services) {
   try {
     const [jpeg, snapshotColor, captureColor] = await Promise.all([
       files.read(snapshot.uri),
-      images.averageColor(snapshot.uri),
-      images.averageColor(rawUriOf(shot, files)),
+      inTime(images.averageColor(snapshot.uri)),
+      inTime(images.averageColor(rawUriOf(shot, files))),
     ]);
     if (!hasEndMarker(jpeg)) throw new Error('The snapshot is cut off');
     if (!showsCapture(snapshotColor, captureColor)) throw new Error('The snapshot is blank');

@@ -1,9 +1,9 @@
-import pTimeout from 'p-timeout';
 import { v4 as uuid } from 'uuid';
 import { MAX_WAITING_SHOTS, createShot } from '../models/shot';
+import inTime from '../utils/inTime';
 import { SECOND } from '../utils/time';
 import { selectAllowed } from './device';
-import { isDiskFull, reportWriteFailure } from './disk';
+import { isDiskFull, writeFailureReason } from './disk';
 import { photosDenied, warned } from './notices';
 import { fileShot, selectActiveProject } from './projects';
 import { selectNeedsFix, selectPlace, takeReadings } from './readings';
@@ -16,12 +16,14 @@ import {
   secureCapture,
   selectCapturing,
   selectQueue,
+  selectShot,
+  shotChanged,
   shotQueued,
   storeShot,
-  updateShot,
 } from './shots';
 
 const CAPTURE_TIMEOUT = 10 * SECOND;
+const WRITE_RETRY = 2 * SECOND;
 
 const STORAGE_FULL = ['notices.storageFull', 'notices.storageFullRefused'];
 const CAPTURE_FAILED = ['notices.captureFailed', 'notices.tryAgain'];
@@ -34,35 +36,42 @@ function reasonToRefuse(state, files) {
   return null;
 }
 
+/** Puts a shot's entry and capture on disk. If either fails, it warns and keeps trying. */
+function keepOnDisk(shot, { warn = true } = {}) {
+  return async (dispatch, getState, { files }) => {
+    const failures = [];
+    await dispatch(storeShot(shot)).catch((error) => failures.push(error));
+    await secureCapture(shot, files).catch((error) => failures.push(error));
+    if (failures.length === 0) return;
+
+    if (warn) dispatch(warned(`notices.${writeFailureReason(files)}`, 'notices.shotNotSafe'));
+    setTimeout(() => {
+      const latest = selectShot(getState(), shot.id);
+      if (latest) dispatch(keepOnDisk(latest, { warn: false }));
+    }, WRITE_RETRY);
+  };
+}
+
 function addLateFix({ id, readings, settings }, lateFix) {
   return async (dispatch, getState) => {
     dispatch(fixWaitStarted(id));
-    try {
-      const fix = await lateFix;
-      if (!fix) return;
+    const fix = await lateFix;
+    if (fix) {
       const { fields, language } = settings;
       const place = selectPlace(getState(), { fix, now: readings.at, fields, language });
-      await dispatch(updateShot(id, { readings: { ...readings, ...place } }));
-    } catch {
-      dispatch(reportWriteFailure());
-    } finally {
-      dispatch(fixWaitEnded(id));
+      dispatch(shotChanged({ id, readings: { ...readings, ...place } }));
+      await dispatch(keepOnDisk(selectShot(getState(), id)));
     }
+    dispatch(fixWaitEnded(id));
   };
 }
 
 function enqueue(shot, lateFix) {
-  return async (dispatch, getState, { files }) => {
-    // The shot joins the queue even if a write fails, since developing it repeats both.
-    const onFailure = () => dispatch(reportWriteFailure());
-    await dispatch(storeShot(shot)).catch(onFailure);
-    await secureCapture(shot, files).catch(onFailure);
-
+  return async (dispatch, getState) => {
+    if (!selectAllowed(getState(), 'photos')) dispatch(photosDenied());
+    await dispatch(keepOnDisk(shot));
     if (lateFix) dispatch(addLateFix(shot, lateFix));
     dispatch(shotQueued(shot));
-    if (!selectAllowed(getState(), 'photos')) {
-      dispatch(photosDenied());
-    }
   };
 }
 
@@ -93,7 +102,7 @@ export default function takePhoto({ capture, camera, orientation }) {
         const filing = dispatch(fileShot(selectActiveProject(state)));
         return dispatch(enqueue(createShot({ ...frozen, filing, captureUri }), lateFix));
       });
-      await pTimeout(queued, { milliseconds: CAPTURE_TIMEOUT });
+      await inTime(queued, CAPTURE_TIMEOUT);
       return 'queued';
     } catch {
       dispatch(warned(...(isDiskFull(files) ? STORAGE_FULL : CAPTURE_FAILED)));

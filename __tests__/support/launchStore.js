@@ -38,7 +38,7 @@ export function storePage(number, count) {
     ...photo,
     id: `${number}-${index}`,
   }));
-  phone.storage.set(`photos:${number}`, JSON.stringify(photos));
+  phone.storage.set(`photos:${number}`, JSON.stringify(photos)).set('lastPage', String(number));
 }
 
 const stage = {
@@ -54,6 +54,9 @@ const stage = {
 export default async function launchStore({ faultAt = () => null, ...services } = {}) {
   // Nothing of an earlier run outlives a launch.
   phone.listeners.clear();
+  const now = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
   const store = createStore(withFaults({ ...realServices, ...services }, faultAt));
   const { dispatch, getState } = store;
 

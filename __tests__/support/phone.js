@@ -35,7 +35,7 @@ export function resetPhone() {
     deletePrompt: 'allow',
     freeBytes: 64e9,
     files: new Map(),
-    folders: new Set(),
+    folders: new Set(['file:///cache']),
     storage: new Map(),
     assets: [],
     albums: new Set(),

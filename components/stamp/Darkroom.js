@@ -1,9 +1,9 @@
 import uniqueId from 'lodash/uniqueId';
-import pTimeout from 'p-timeout';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import developNextShot from '../../store/developShot';
 import { queueReleased, selectHold, selectNextShot } from '../../store/shots';
+import inTime from '../../utils/inTime';
 import { SECOND } from '../../utils/time';
 import Stage from './Stage';
 
@@ -23,7 +23,7 @@ export default function Darkroom() {
         const drawn = new Promise((resolve, reject) => {
           setStaged(<Stage key={uniqueId()} {...picture} onReady={resolve} onError={reject} />);
         });
-        return pTimeout(drawn, { milliseconds: STAGE_TIMEOUT });
+        return inTime(drawn, STAGE_TIMEOUT);
       },
       clear: () => setStaged(null),
     }),

@@ -123,14 +123,56 @@ describe('causes outside the shot', () => {
     expect(phone.assets).toHaveLength(1);
   });
 
-  test('a capture whose entry is damaged is saved with its own time and no place', async () => {
+  test('an entry that failed to be written is written later, while the queue stands still', async () => {
+    let failing = false;
+    const app = await launchWithFix({ faultAt: () => (failing ? 'fail' : null) });
+    emit('appState', 'inactive');
+    failing = true;
+    await app.shoot();
+    failing = false;
+    await pass(2000);
+
+    await launchStore();
+    expect(storedPhotos()).toMatchObject([{ lat: 37.5665 }]);
+  });
+
+  test('a capture that can’t be moved at launch is neither swept nor in the way', async () => {
+    const faultAt = (step) => (step === 'before files.move' ? 'fail' : null);
+    await (await launchWithFix({ faultAt })).shoot();
+    const app = await launchWithFix({ faultAt });
+    expect([app.getState().device.launch, app.queue().length, phone.files.size]).toEqual([
+      'ready',
+      1,
+      1,
+    ]);
+  });
+
+  test('a capture that the phone removed is reported', async () => {
+    const app = await launchWithFix();
+    emit('appState', 'background');
+    await app.shoot();
+    phone.files.clear();
+    expect((await launchStore()).notice()).toBe('notices.shotLost');
+  });
+
+  test('a capture that can’t be deleted holds up no other shot', async () => {
+    const app = await launchWithFix({
+      faultAt: (step) => (step === 'before files.remove' ? 'fail' : null),
+    });
+    await app.shoot();
+    await app.shoot();
+    expect(storedPhotos()).toHaveLength(2);
+  });
+
+  test('a capture whose entry is damaged can be saved with its own time and no place', async () => {
     const app = await launchWithFix();
     emit('appState', 'background');
     await app.shoot();
     phone.storage.set(`shot:${app.queue()[0].id}`, '{"id":');
 
     await pass(60_000);
-    await launchWithFix();
+    (await launchWithFix()).dispatch(retryShot(app.queue()[0].id));
+    await pass();
     expect(storedPhotos()[0].rows.map(({ text }) => text)).toEqual([
       '2027-01-07 14:32:05',
       'Location unavailable',
@@ -170,6 +212,13 @@ describe('a shot that fails twice', () => {
     await (await launchWithFix({ takeSnapshot: never })).shoot();
     await launchWithFix({ takeSnapshot: never });
     expect((await launchWithFix()).failed()).toHaveLength(1);
+  });
+
+  test('a snapshot that never returns counts as a failure', async () => {
+    const app = await launchWithFix({ takeSnapshot: never });
+    await app.shoot();
+    await pass(60_000);
+    expect(app.failed()).toHaveLength(1);
   });
 
   test('it does not block the next shot', async () => {

@@ -62,6 +62,12 @@ describe('deleting', () => {
     expect(storedPhotos()).toEqual(photos);
   });
 
+  test('on a full disk, the other records on the page survive', async () => {
+    phone.freeBytes = 0;
+    await app.dispatch(deletePhotos(photos.slice(0, 2)));
+    expect(storedPhotos()).toContainEqual(photos[2]);
+  });
+
   test('a photo that is already gone does not fail the rest', async () => {
     phone.assets.shift();
     await app.dispatch(deletePhotos(photos));

@@ -51,7 +51,7 @@ describe.each([
   ['fails to read', new Error('I/O error')],
 ])('a page that %s', (_, damage) => {
   beforeEach(() => {
-    storeLibrary(2);
+    storeLibrary(2, 50);
     phone.storage.set('photos:3', damage);
   });
 
@@ -61,7 +61,8 @@ describe.each([
     expect([listedCount(app), selectHasUnreadable(app.getState())]).toEqual([200, true]);
   });
 
-  test('is never written over', async () => {
+  test('is never written over, in a later launch either', async () => {
+    await launchStore();
     await launchAndShoot();
     expect(pagesIn(AsyncStorage.setItem)).toEqual(['photos:4']);
   });
@@ -78,8 +79,8 @@ test('data from a newer version is refused and left untouched', async () => {
   expect([app.getState().device.launch, [...phone.storage]]).toEqual(['newerData', stored]);
 });
 
-test('storage that can’t be read stops the launch, and is not written over', async () => {
-  phone.storage.set('format', '1').set('settings', new Error('I/O error'));
+test('projects that can’t be read stop the launch, and are not written over', async () => {
+  phone.storage.set('format', '1').set('projects', new Error('I/O error'));
   const app = await launchStore();
   await leaveAndReturn();
   expect([app.getState().device.launch, AsyncStorage.setItem.mock.calls]).toEqual([
