@@ -3,6 +3,7 @@ import escape from 'lodash/escape';
 import sumBy from 'lodash/sumBy';
 import { countLines } from '../utils/measureText';
 import { formatTimestamp, formatUtcOffset } from '../utils/time';
+import { captionLine, numberText } from './parts/entry';
 import printedDocument, {
   A4,
   LETTER,
@@ -32,19 +33,19 @@ const GAP = 14;
 
 /** A photo goes by its project's number, or else by its `order` in the report. */
 function textLines(entry, order, t) {
-  const { number, moment } = entry;
+  const { moment } = entry;
   const time = `${formatTimestamp(moment)} UTC${formatUtcOffset(moment.utcOffsetMin)}`;
   return [
     {
       style: 'strong',
-      text: joinParts([number ? t('board.number', { number }) : `#${order}`, entry.phase]),
+      text: joinParts([numberText(entry, t) || `#${order}`, entry.phase]),
     },
     { style: 'strong', text: time },
     { text: joinParts([entry.address, entry.coordinates, entry.simulated]) },
     { text: entry.conditions },
     ...entry.boardRows.map(({ label, value }) => ({ label, text: value })),
     { label: t('fields.customText'), text: entry.customText },
-    { label: t('caption.title'), text: entry.caption },
+    { label: t('caption.title'), text: captionLine(entry) },
   ].filter(({ text }) => text);
 }
 
@@ -111,6 +112,7 @@ export default {
   ...PDF_FORMAT,
   key: 'report',
   icon: 'document-text-outline',
+  titleSetting: 'reportTitle',
   hasLayouts: true,
 
   async write(job, tools) {

@@ -2,6 +2,7 @@ import escape from 'lodash/escape';
 import { LANGUAGES, translatorFor } from '../locales';
 import { STARTING_SETS } from '../models/project';
 import { foldText } from '../utils/text';
+import { captionLine, numberText } from './parts/entry';
 import printedDocument, { A4, PDF_FORMAT, fillPages, withPictures } from './parts/printedDocument';
 import { joinParts } from './parts/summary';
 
@@ -21,23 +22,25 @@ function rowNamed(key, boardRows) {
 }
 
 function formValues(entry, t) {
-  const { boardRows, number } = entry;
+  const { boardRows } = entry;
   const named = STARTING_SETS.construction.map((key) => rowNamed(key, boardRows));
   const [project, trade, location, description] = named.map((row) => row?.value);
   const otherRows = boardRows.filter((row) => !named.includes(row));
 
   const remarks = joinParts([
-    number && t('board.number', { number }),
+    numberText(entry, t),
     entry.simulated,
     ...otherRows.map(({ label, value }) => `${label}: ${value}`),
-    entry.caption,
+    captionLine(entry),
   ]);
 
   return {
     picture: entry.picture,
     project: project ?? entry.project,
     trade,
-    location: location ?? (entry.address || entry.coordinates),
+    location:
+      location ??
+      (entry.address ? joinParts([entry.address, entry.positionNote]) : entry.coordinates),
     description: joinParts([description ?? entry.customText, entry.phase]),
     date: entry.day,
     remarks,
@@ -90,6 +93,7 @@ export default {
   ...PDF_FORMAT,
   key: 'ledger',
   icon: 'grid-outline',
+  titleSetting: 'ledgerTitle',
 
   async write(job, tools) {
     const title = job.details.title || job.t('exports.ledger.title');

@@ -41,6 +41,7 @@ export function createPhoto(shot, { board, rows, fieldsShown }) {
     rows,
     projectId: shot.filing?.projectId ?? null,
     number: shot.filing?.number ?? null,
+    numberedIn: shot.filing?.projectId ?? null,
     board,
     caption: '',
   };

@@ -17,20 +17,21 @@ export function exceededLimit({ maxPhotos, maxBytes, bytesFor }, photos) {
   return null;
 }
 
-function jobOf(state, photos) {
-  const { exportTitle, exportCompany, exportAuthor, photosPerPage } = state.settings;
+function jobOf(state, format, photos) {
+  const { exportCompany, exportAuthor, photosPerPage } = state.settings;
   const language = selectLanguage(state);
+  const t = translatorFor(language);
   return {
-    entries: sortBy(photos, 'createdAt').map((photo) => entryOf(photo, selectProjects(state))),
+    entries: sortBy(photos, 'createdAt').map((photo) => entryOf(photo, selectProjects(state), t)),
     details: {
-      title: tidySpaces(exportTitle),
+      title: tidySpaces(state.settings[format.titleSetting] ?? ''),
       company: tidySpaces(exportCompany),
       author: tidySpaces(exportAuthor),
       photosPerPage,
     },
     region: state.device.locale.region,
     language,
-    t: translatorFor(language),
+    t,
   };
 }
 
@@ -38,7 +39,7 @@ function jobOf(state, photos) {
 export default function createExport({ format, photos, signal, onProgress }) {
   return async (dispatch, getState, services) => {
     const { files, shareFiles } = services;
-    const job = jobOf(getState(), photos);
+    const job = jobOf(getState(), format, photos);
     const lacksRoom = () => isDiskFull(files, format.bytesFor(photos));
 
     function stopIfAborted() {
@@ -56,7 +57,10 @@ export default function createExport({ format, photos, signal, onProgress }) {
       await files.empty('outbox');
       if (lacksRoom()) throw new Error('The export would not fit');
       const uri = files.uriOf('outbox', exportName(format, job));
-      const written = await format.write(job, createExportTools(services, { uri, onPhotoDone }));
+      const written = await format.write(
+        job,
+        createExportTools(services, { uri, signal, onPhotoDone }),
+      );
       stopIfAborted();
       await shareFiles([written], format.mimeType);
     } catch {

@@ -1,7 +1,10 @@
+import noop from 'lodash/noop';
+import pTimeout from 'p-timeout';
 import { scaleSize } from '../models/picture';
+import { MINUTE } from '../utils/time';
 
-const INLINE_QUALITY = 0.7;
-const SMALLEST_SIDE = 320;
+const INLINE_QUALITY = 0.6;
+const PRINT_TIMEOUT = 5 * MINUTE;
 
 async function encodeAt(image, longSide, images) {
   const scale = Math.min(1, longSide / Math.max(image.width, image.height));
@@ -17,7 +20,7 @@ async function encodeAt(image, longSide, images) {
 async function encodeWithin(image, { longSide, maxBytes }, images) {
   const base64 = await encodeAt(image, longSide, images);
   const bytes = (base64.length * 3) / 4;
-  if (bytes <= maxBytes || longSide <= SMALLEST_SIDE) return base64;
+  if (bytes <= maxBytes) return base64;
   const smaller = longSide * Math.sqrt(maxBytes / bytes) * 0.92;
   return encodeWithin(image, { longSide: smaller, maxBytes }, images);
 }
@@ -25,7 +28,7 @@ async function encodeWithin(image, { longSide, maxBytes }, images) {
 /** What an export format can do on the phone. It handles one full-size photo at a time. */
 export default function createExportTools(
   { files, images, library, printPdf },
-  { uri, onPhotoDone },
+  { uri, signal, onPhotoDone },
 ) {
   async function withCopy({ assetId, fileName }, read) {
     const copy = files.uriOf('outbox', fileName);
@@ -45,7 +48,14 @@ export default function createExportTools(
         return encodeWithin(image, limits, images).finally(() => image.release());
       }),
 
-    print: (html, paper) => printPdf(html, paper, uri),
+    /** Printing can't be stopped, so one that is given up on is deleted when it ends. */
+    print(html, paper) {
+      const printing = printPdf(html, paper, uri);
+      return pTimeout(printing, { milliseconds: PRINT_TIMEOUT, signal }).catch((error) => {
+        printing.then(files.remove).catch(noop);
+        throw error;
+      });
+    },
 
     /** Gives `produce` a function that appends bytes to the file. */
     async stream(produce) {

@@ -8,18 +8,18 @@ import Choice from '../Choice';
 import RadioRow from '../RadioRow';
 import TextField from '../TextField';
 
-const DETAILS = {
-  exportTitle: 'exports.heading',
-  exportCompany: 'exports.company',
-  exportAuthor: 'exports.author',
-};
-
 /** The format and what goes on its pages. These are settings, so they are there next time. */
 export default function ExportOptions({ format }) {
   const t = useT();
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
   const change = (name) => (value) => dispatch(settingsChanged({ [name]: value }));
+
+  const textSetting = (name) => ({
+    limit: TEXT_LIMIT,
+    value: settings[name],
+    onChange: change(name),
+  });
 
   return (
     <>
@@ -45,17 +45,17 @@ export default function ExportOptions({ format }) {
           />
         </Card>
       )}
-      {format.hasDetails &&
-        Object.entries(DETAILS).map(([name, label]) => (
+      {format.titleSetting && (
+        <>
           <TextField
-            key={name}
-            label={t(label)}
-            placeholder={name === 'exportTitle' ? t(`exports.${format.key}.title`) : undefined}
-            limit={TEXT_LIMIT}
-            value={settings[name]}
-            onChange={change(name)}
+            label={t('exports.heading')}
+            placeholder={t(`exports.${format.key}.title`)}
+            {...textSetting(format.titleSetting)}
           />
-        ))}
+          <TextField label={t('exports.company')} {...textSetting('exportCompany')} />
+          <TextField label={t('exports.author')} {...textSetting('exportAuthor')} />
+        </>
+      )}
     </>
   );
 }

@@ -4,16 +4,15 @@ import { joinParts } from './summary';
 // Lengths are in points.
 export const A4 = { width: 595, height: 842 };
 export const LETTER = { width: 612, height: 792 };
-// With its text, the document then stays under the 25 MB that email takes.
-const BYTES_FOR_PHOTOS = 21e6;
+// Android's WebView drops HTML of over 15.7 MB. As base64, with the longest texts, this fits.
+const BYTES_FOR_PHOTOS = 9.7e6;
 
 /** What the printed formats have in common. */
 export const PDF_FORMAT = {
   extension: 'pdf',
   mimeType: 'application/pdf',
   maxPhotos: 300,
-  hasDetails: true,
-  bytesFor: () => 25e6,
+  bytesFor: () => 15e6,
 };
 
 const MARGIN = 36;

@@ -16,8 +16,7 @@ export const projectNames = (entries) =>
 /** Such as Riverside-Tower_Report_2027-01-07.pdf. Only letters and digits of a name get in. */
 export function exportName(format, { entries, details, t }) {
   const projects = uniq(entries.map(({ project }) => project));
-  const subject =
-    (projects.length === 1 && projects[0]) || (format.hasDetails ? details.title : '');
+  const subject = (projects.length === 1 && projects[0]) || details.title;
   const words = subject.normalize('NFC').match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? ['Nalmark'];
   const name = [...words.join('-')].slice(0, NAME_LENGTH).join('');
   return `${[name, t(`exports.${format.key}.fileName`), ...dayRange(entries)].join('_')}.${format.extension}`;

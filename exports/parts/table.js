@@ -18,6 +18,7 @@ export default function tableOf(entries) {
     time_zone: `UTC${formatUtcOffset(entry.moment.utcOffsetMin)}`,
     project: entry.project,
     number: entry.number,
+    numbered_in: entry.numberedIn,
     address: entry.address,
     latitude: entry.position?.lat ?? null,
     longitude: entry.position?.lng ?? null,
