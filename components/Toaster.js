@@ -64,6 +64,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderColor: darkColors.divider,
     backgroundColor: darkColors.card,
+    // It slides in across the header, and must not take a tap meant for Back.
+    pointerEvents: 'none',
   },
   texts: { flex: 1 },
 });

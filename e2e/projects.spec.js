@@ -101,6 +101,31 @@ test.describe('with sample photos', () => {
     await expect(phone.tiles).toHaveCount(1);
   });
 
+  test('a caption that could not be saved is still there to try again', async ({ phone }) => {
+    await phone.tap('Open gallery');
+    await phone.tiles.first().click();
+    await phone.set({ storage: 'fail' });
+    await phone.tap('Caption');
+    await phone.field('Caption').fill('Hairline crack');
+    await phone.tap('Done');
+    await expect(phone.text('That change couldn’t be saved')).toBeVisible();
+    await phone.tap('Caption');
+
+    await expect(phone.field('Caption')).toHaveValue('Hairline crack');
+  });
+
+  test('looking at another starting set does not empty the board', async ({ phone }) => {
+    await phone.tap('Projects');
+    await phone.choose('Riverside Tower');
+    await phone.stamp.click();
+    await phone.tap('Edit labels');
+    await phone.choose('Inspection');
+    await phone.choose('Construction');
+    await phone.tap('Save');
+
+    await expect(phone.field('Trade')).toHaveValue('Rebar');
+  });
+
   test('a photo chosen by a long press is moved to a project', async ({ phone }) => {
     await phone.tap('Open gallery');
     await phone.tiles.nth(2).click({ delay: 900 });

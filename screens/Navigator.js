@@ -59,7 +59,11 @@ export default function Navigator() {
           component={SettingsScreen}
           options={titled('settings.title')}
         />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} options={titled('privacy.title')} />
+        <Stack.Screen
+          name="Privacy"
+          component={PrivacyScreen}
+          options={titled('settings.privacy')}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -79,7 +79,11 @@ export default function ProjectScreen({ navigation, route }) {
         />
       </Card>
       {draft.printBoard && (
-        <LabelEditor rows={draft.rows} onChange={(rows) => setDraft({ ...draft, rows })} />
+        <LabelEditor
+          rows={draft.rows}
+          storedRows={initial.rows}
+          onChange={(rows) => setDraft({ ...draft, rows })}
+        />
       )}
     </Page>
   );

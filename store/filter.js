@@ -10,8 +10,9 @@ const slice = createSlice({
   reducers: {
     filterChanged(state, { payload }) {
       Object.assign(state, payload);
-      if (state.from && state.to && state.from > state.to)
-        [state.from, state.to] = [state.to, state.from];
+      const crossed = state.from && state.to && state.from > state.to;
+      if (crossed && payload.from) state.to = state.from;
+      else if (crossed) state.from = state.to;
     },
     filterCleared: () => NO_FILTER,
   },

@@ -20,6 +20,8 @@ const slice = createSlice({
     // Page numbers, newest first.
     unloaded: [],
     unreadable: [],
+    // By photo id, so that a caption whose write failed is still there to try again.
+    unsavedCaptions: {},
   },
   reducers: {
     pagesListed(state, { payload: lastPage }) {
@@ -33,6 +35,9 @@ const slice = createSlice({
       }
       state.unloaded = state.unloaded.slice(pages.length);
     },
+    captionHeld(state, { payload: { id, caption } }) {
+      state.unsavedCaptions[id] = caption;
+    },
     pageWritten(state, { payload: { number, photos } }) {
       state.pages[number] = photos;
       state.lastPage = Math.max(state.lastPage, number);
@@ -40,7 +45,7 @@ const slice = createSlice({
   },
 });
 
-const { pagesListed, pagesRead, pageWritten } = slice.actions;
+const { captionHeld, pagesListed, pagesRead, pageWritten } = slice.actions;
 export default slice.reducer;
 
 const selectPages = (state) => state.photos.pages;
@@ -171,6 +176,7 @@ export function movePhotos(photos, projectId, onProgress) {
 export function saveCaption(photo, caption) {
   return async (dispatch) => {
     const left = await dispatch(rewritePhotos([photo], (stored) => ({ ...stored, caption })));
+    dispatch(captionHeld({ id: photo.id, caption: left.length > 0 ? caption : null }));
     if (left.length > 0) dispatch(changeFailed());
   };
 }

@@ -57,8 +57,9 @@ export function foldText(text) {
   const plain = deburr(text.replace(UNPRINTABLE, '').normalize('NFKD')).normalize('NFC');
   return (
     tidySpaces(plain.toLowerCase())
-      // Phone keyboards curl apostrophes, and Korean spacing varies from writer to writer.
+      // Phone keyboards curl quotes, and Korean spacing varies from writer to writer.
       .replace(/[‘’]/g, "'")
-      .replace(/([가-힣]) /g, '$1')
+      .replace(/[“”]/g, '"')
+      .replace(/ ?([가-힣]+) ?/g, '$1')
   );
 }

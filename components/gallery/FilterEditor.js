@@ -41,15 +41,15 @@ export default function FilterEditor() {
   const [picking, setPicking] = useState(null);
   const names = Object.keys(ranges);
 
-  function pick(day) {
-    dispatch(filterChanged({ [picking]: day }));
+  function closePicker(change) {
+    dispatch(filterChanged(change));
     setPicking(null);
   }
 
   function togglePicker(end) {
     // A calendar reports no tap on the day that it already shows, so that day is set at once.
     if (!filter[end]) dispatch(filterChanged({ [end]: filter.to ?? ranges.today.to }));
-    setPicking(picking === end ? null : end);
+    setPicking(picking?.end === end ? null : { end, before: { from: filter.from, to: filter.to } });
   }
 
   return (
@@ -70,16 +70,16 @@ export default function FilterEditor() {
               icon="calendar-outline"
               title={t(`search.${end}`)}
               subtitle={filter[end] ? formatDay(filter[end], language) : t('search.anyDate')}
-              mark={picking === end ? 'chevron-up' : 'chevron-down'}
+              mark={picking?.end === end ? 'chevron-up' : 'chevron-down'}
               onPress={() => togglePicker(end)}
             />
-            {picking === end && filter[end] && (
+            {picking?.end === end && filter[end] && (
               <DatePicker
                 day={filter[end]}
                 language={language}
                 color={colors.accent}
-                onPick={pick}
-                onCancel={() => setPicking(null)}
+                onPick={(day) => closePicker({ [end]: day })}
+                onCancel={() => closePicker(picking.before)}
               />
             )}
           </View>

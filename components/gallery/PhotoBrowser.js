@@ -40,7 +40,8 @@ export default function PhotoBrowser() {
   /** Photos that an action left out are named, and stay selected for another try. */
   function finish(left, reason) {
     if (!left) return;
-    if (left.length === 0) end();
+    // A share sheet does not say whether anything was sent, so that selection is kept.
+    if (left.length === 0 && reason !== 'notShared') end();
     if (left.length === 0 || left.length === chosen.length) return;
     select(left);
     const content = (
@@ -83,7 +84,7 @@ export default function PhotoBrowser() {
   return (
     <SheetLayout dimmed sheet={sheet} onClose={() => setSheet(null)}>
       <SafeAreaView
-        edges={active ? ['left', 'right'] : ['left', 'right', 'bottom']}
+        edges={active || sheet ? ['left', 'right'] : ['left', 'right', 'bottom']}
         style={styles.screen}
       >
         <SearchBar
@@ -93,11 +94,8 @@ export default function PhotoBrowser() {
           selection={selection}
           onOpen={({ id }) => navigation.navigate('Viewer', { photoId: id })}
         />
-        {active ? (
-          <SelectionBar selection={selection} actions={actions} progress={progress} />
-        ) : (
-          <AdSlot />
-        )}
+        {active && <SelectionBar selection={selection} actions={actions} progress={progress} />}
+        {!active && !sheet && <AdSlot />}
       </SafeAreaView>
     </SheetLayout>
   );

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useLayout from '../../hooks/useLayout';
 import { columnsFor, gridRows } from '../../models/gallery';
-import { selectShownDays } from '../../store/filter';
+import { selectFilter, selectShownDays } from '../../store/filter';
 import { space } from '../../theme';
 import DayHeading from './DayHeading';
 import GalleryNotices from './GalleryNotices';
@@ -27,6 +27,12 @@ export default function PhotoGrid({ selection, onOpen }) {
   const side = (width - 2 * EDGE - (columns - 1) * GAP) / columns;
   const rows = useMemo(() => gridRows(days, columns), [days, columns]);
 
+  const list = useRef(null);
+  const filter = useSelector(selectFilter);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
   function renderRow({ item: { type, day, photos } }) {
     if (type === 'heading') return <DayHeading day={day} photos={photos} selection={selection} />;
     return (
@@ -43,6 +49,7 @@ export default function PhotoGrid({ selection, onOpen }) {
     <View style={styles.grid} onLayout={onLayout}>
       {rect && (
         <FlashList
+          ref={list}
           data={rows}
           renderItem={renderRow}
           keyExtractor={keyOf}

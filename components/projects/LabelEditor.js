@@ -16,12 +16,13 @@ import TextField from '../TextField';
 const labelsOf = (rows) => rows.map(({ label }) => label).join('\n');
 
 /** Edits which rows a board has. Their values are edited on the Board screen. */
-export default function LabelEditor({ rows, onChange }) {
+export default function LabelEditor({ rows, storedRows, onChange }) {
   const t = useT();
   const sets = Object.keys(STARTING_SETS);
 
   function startFrom(set) {
-    const keepIfPresent = (fresh) => rows.find(({ label }) => label === fresh.label) ?? fresh;
+    const keepIfPresent = (fresh) =>
+      [...rows, ...storedRows].find(({ label }) => label === fresh.label) ?? fresh;
     onChange(startingRows(set, t).map(keepIfPresent));
   }
 

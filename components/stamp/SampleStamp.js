@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: '#FFF1DB',
   },
-  hill: { position: 'absolute', width: '130%', aspectRatio: 1, borderRadius: radius.round },
-  farHill: { top: 70, left: '10%', backgroundColor: '#7F9C86' },
-  nearHill: { top: 88, right: '15%', backgroundColor: '#5C7A62' },
+  hill: { position: 'absolute', bottom: 0, width: '75%' },
+  farHill: { top: 70, right: 0, borderTopLeftRadius: '100%', backgroundColor: '#7F9C86' },
+  nearHill: { top: 88, left: 0, borderTopRightRadius: '100%', backgroundColor: '#5C7A62' },
 });

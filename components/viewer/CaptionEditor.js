@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import useT from '../../hooks/useT';
 import { CAPTION_LIMIT } from '../../models/photo';
 import { saveCaption } from '../../store/photos';
@@ -11,7 +11,8 @@ const TYPING_PAUSE_MS = 700;
 export default function CaptionEditor({ photo }) {
   const t = useT();
   const dispatch = useDispatch();
-  const [text, setText] = useState(photo.caption ?? '');
+  const unsaved = useSelector((state) => state.photos.unsavedCaptions[photo.id]);
+  const [text, setText] = useState(unsaved ?? photo.caption ?? '');
 
   const save = useEffectEvent(() => {
     if (text.trim() !== (photo.caption ?? '')) dispatch(saveCaption(photo, text.trim()));

@@ -14,7 +14,7 @@ const DAYS = [
     day: '2027-01-06',
     photos: [{ id: 'board', board: board('3층 복도 철근'), projectId: 'gone' }],
   },
-  { day: '2027-01-05', photos: [{ id: 'caption', caption: 'Crack (2 mm)\nnear door' }] },
+  { day: '2027-01-05', photos: [{ id: 'caption', caption: 'Crack (2 mm)\nnear 6” pipe, 101 동' }] },
 ];
 
 function found(filter) {
@@ -34,6 +34,7 @@ test.each([
   ['3층복도', 'board'],
   ['철근 3층', 'board'],
   ['(2 mm) near', 'caption'],
+  ['6" 101동', 'caption'],
 ])('%j finds the photo by its %s', (query, id) => {
   expect(found({ query })).toEqual([id]);
 });
