@@ -1,0 +1,90 @@
+const get = require('lodash/get');
+const en = require('../../locales/en').default;
+const ko = require('../../locales/ko').default;
+const { expect } = require('./test');
+
+/** Walks through every screen and state in a language, calling `visit(name)` at each. */
+module.exports = async function tour(phone, language, visit) {
+  const say = (key) => get({ en, ko }[language], key);
+  const startOf = (key) => new RegExp(`^${say(key).split('%')[0]}`);
+  const tap = (...keys) => phone.tap(...keys.map(say));
+  const { page } = phone;
+
+  await phone.install();
+  await visit('onboarding');
+  await tap('onboarding.skip');
+  await visit('onboarding-location');
+  await tap('onboarding.skip', 'onboarding.skip');
+  await visit('camera-blocked');
+  await phone.set({ camera: 'fail' });
+  await tap('common.allow');
+  await phone.button(say('common.retry')).waitFor();
+  await visit('camera-failed');
+  await phone.set({ camera: 'ok' });
+  await tap('common.retry', 'status.noLocation');
+  await visit('location-help');
+  await tap('common.allow', 'camera.gallery');
+  await visit('gallery-permission');
+  await tap('common.allow');
+  await visit('gallery-empty');
+  await tap('gallery.toCamera');
+
+  await phone.addSamplePhotos(20);
+  await phone.shoot();
+  await visit('camera');
+  await phone.tap(startOf('templates.chip'));
+  await visit('templates');
+  await phone.choose(say('templates.names.pro'));
+  await tap('common.done', 'settings.title');
+  await visit('settings');
+  await phone.tap(startOf('privacy.title'));
+  await visit('privacy');
+  await phone.goBack();
+  await phone.goBack();
+
+  await tap('projects.title');
+  await visit('project-switcher');
+  await tap('projects.manage');
+  await visit('projects');
+  await tap('projects.new');
+  await visit('project');
+  await phone.goBack();
+  await phone.goBack();
+  await tap('projects.title');
+  await phone.choose({ en: 'Riverside Tower', ko: '평촌 복합센터 신축공사' }[language]);
+  await phone.stamp.click();
+  await phone.choose(say('board.phases.before'));
+  await visit('board');
+  await tap('common.done');
+  await phone.shoot();
+  await visit('camera-board');
+
+  await tap('camera.gallery');
+  await visit('gallery');
+  await phone.tiles.first().click();
+  await visit('viewer');
+  await tap('viewer.info');
+  await visit('info');
+  await tap('common.done', 'caption.title');
+  await visit('caption');
+  await tap('common.done', 'common.back', 'search.filters');
+  await visit('filters');
+  await tap('common.done');
+  await phone.field(say('search.label')).fill('asphalt');
+  await visit('no-matches');
+  await tap('search.showAll', 'selection.select', 'selection.all');
+  await visit('selection');
+  await tap('exports.title');
+  await expect(phone.button(say('exports.create'))).toBeEnabled();
+  await visit('export');
+
+  await phone.preview('removeFromLibrary', (await phone.preview('libraryFiles')).at(-2).name);
+  await phone.restart();
+  await phone.set({ snapshot: 'cutOff' });
+  await phone.shutter.click();
+  await page.getByText(say('notices.shotFailed')).waitFor();
+  await visit('toast');
+  await phone.restart();
+  await tap('camera.gallery');
+  await visit('failed-shot');
+};
