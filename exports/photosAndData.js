@@ -1,4 +1,5 @@
-import { Zip, ZipPassThrough, strToU8 } from 'fflate';
+import { buf as crc32 } from 'crc-32';
+import { Zip, strToU8 } from 'fflate';
 import sumBy from 'lodash/sumBy';
 import { toCsv, toGeoJson, toKml } from './parts/dataFiles';
 import tableOf, { pathInZip } from './parts/table';
@@ -20,10 +21,11 @@ export default {
         if (error) throw error;
         append(bytes);
       });
-      function add(path, bytes) {
-        const file = new ZipPassThrough(path);
+      function add(filename, bytes) {
+        // The checksum is nearly all of the work, and fflate's own takes twice as long with no JIT.
+        const file = { filename, compression: 0, size: bytes.length, crc: crc32(bytes) };
         zip.add(file);
-        file.push(bytes, true);
+        file.ondata(null, bytes, true);
       }
 
       const table = tableOf(entries);

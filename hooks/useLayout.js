@@ -3,9 +3,6 @@ import { useCallback, useState } from 'react';
 /** `[rect, onLayout]` for a view. The rect is null until the view is measured. */
 export default function useLayout() {
   const [rect, setRect] = useState(null);
-  const onLayout = useCallback(({ nativeEvent: { layout } }) => {
-    // A screen that is covered can be reported with no size.
-    if (layout.width > 0) setRect(layout);
-  }, []);
+  const onLayout = useCallback(({ nativeEvent: { layout } }) => setRect(layout), []);
   return [rect, onLayout];
 }

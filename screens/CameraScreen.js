@@ -20,10 +20,9 @@ import { overlayColors } from '../theme';
 
 function LiveCamera() {
   const focused = useIsFocused();
-  const capturing = useSelector(selectCapturing);
   const wholeFrame = useSelector((state) => state.settings.wholeFrame);
   // Unmounting the camera would cancel a capture, so it outstays the screen until that is in.
-  const live = focused || capturing;
+  const live = useSelector((state) => focused || selectCapturing(state));
 
   const camera = useCamera(live);
   const { portrait, overlayTurns } = useCameraDisplay(live);
