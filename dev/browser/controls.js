@@ -1,5 +1,6 @@
 import { getConditions, onConditions, setConditions } from '../conditions';
 import addSamplePhotos from './addSamplePhotos';
+import { openImages } from './images';
 import { libraryFiles, removeFromLibrary, sharedFiles } from './library';
 
 /** Restores the conditions from before the reload, and offers `window.preview`. */
@@ -18,5 +19,6 @@ export default function installControls() {
     sharedFiles,
     removeFromLibrary,
     addSamplePhotos,
+    openImageCount: () => openImages.size,
   };
 }

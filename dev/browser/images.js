@@ -4,6 +4,8 @@ import takeRealSnapshot from '../../services/snapshot';
 import { getConditions } from '../conditions';
 import { blobAt, files, putBlob, urlOf } from './disk';
 
+export const openImages = new Set();
+
 function canvasOf(bitmap, { width, height } = bitmap) {
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
@@ -19,7 +21,9 @@ const toJpeg = (canvas, quality) => canvas.convertToBlob({ type: 'image/jpeg', q
 async function imageOf(blob) {
   const url = URL.createObjectURL(blob);
   const image = await Image.loadAsync(url).finally(() => URL.revokeObjectURL(url));
-  return Object.assign(image, { blob, release: () => URL.revokeObjectURL(image.uri) });
+  openImages.add(image);
+  const release = () => openImages.delete(image) && URL.revokeObjectURL(image.uri);
+  return Object.assign(image, { blob, release });
 }
 
 export const images = {

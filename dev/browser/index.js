@@ -7,6 +7,7 @@ import { images, takeSnapshot } from './images';
 import { library, shareFiles } from './library';
 import showPanel from './panel';
 import sensors from './sensors';
+import timed from './timed';
 
 /** Sets up the preview, and resolves to stand-ins for everything that a browser lacks. */
 export default async function startPreview() {
@@ -18,12 +19,6 @@ export default async function startPreview() {
     ...sensors,
     CameraView,
     DatePicker,
-    files,
-    images,
-    library,
-    printPdf,
-    shareFiles,
-    storage,
-    takeSnapshot,
+    ...timed({ files, images, library, printPdf, shareFiles, storage, takeSnapshot }),
   };
 }

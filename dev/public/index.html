@@ -27,6 +27,12 @@
         background-color: white !important;
       }
 
+      /* A phone keeps a covered screen laid out. With no size, the grid would draw every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       @media (min-width: 900px) {
         .with-panel {
           display: flex;
