@@ -1,4 +1,4 @@
-import { formatMoment } from '../utils/time';
+import { dayOf, formatDayAs } from '../utils/time';
 
 const PATTERNS = {
   'YYYY-MM-DD': 'yyyy-MM-dd',
@@ -11,6 +11,6 @@ export default {
   icon: 'calendar-outline',
   row: 'when',
   text(readings, { dateFormat }) {
-    return formatMoment(readings, PATTERNS[dateFormat]);
+    return formatDayAs(dayOf(readings), PATTERNS[dateFormat]);
   },
 };

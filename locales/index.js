@@ -1,9 +1,8 @@
-import { UTCDate } from '@date-fns/utc';
-import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko as koKR } from 'date-fns/locale/ko';
 import { I18n } from 'i18n-js';
 import memoize from 'lodash/memoize';
+import { formatDayAs } from '../utils/time';
 import en from './en';
 import ko from './ko';
 
@@ -20,5 +19,5 @@ export const translatorFor = memoize(
 /** Writes out a day given as YYYY-MM-DD. */
 export function formatDay(day, language) {
   const pattern = translatorFor(language)('common.dayPattern');
-  return format(new UTCDate(day), pattern, { locale: DATE_LOCALES[language] });
+  return formatDayAs(day, pattern, { locale: DATE_LOCALES[language] });
 }

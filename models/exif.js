@@ -11,7 +11,7 @@ import {
   short,
   writeTiff,
 } from '../utils/tiff';
-import { formatMoment, formatUtcOffset } from '../utils/time';
+import { formatTimestamp, formatUtcOffset } from '../utils/time';
 import { isPoor } from './fix';
 import { printedValues, readingsOf } from './photo';
 
@@ -87,7 +87,7 @@ export function buildExif(photo, { width, height, orientation }) {
   const tags = {
     [MAIN.Orientation]: short(orientation),
     [MAIN.Exif]: directory({
-      [EXIF.DateTimeOriginal]: ascii(formatMoment(readingsOf(photo), 'yyyy:MM:dd HH:mm:ss')),
+      [EXIF.DateTimeOriginal]: ascii(formatTimestamp(readingsOf(photo)).replaceAll('-', ':')),
       [EXIF.OffsetTimeOriginal]: ascii(formatUtcOffset(photo.utcOffsetMin)),
       [EXIF.ImageUniqueID]: ascii(uniqueIdOf(photo)),
       // The standard requires every tag from here on.

@@ -1,4 +1,4 @@
-import { formatMoment } from '../utils/time';
+import { formatTimestamp } from '../utils/time';
 
 export const MAX_WAITING_SHOTS = 200;
 export const MAX_ATTEMPTS = 2;
@@ -48,5 +48,6 @@ export function shotFromRawName(name, settings) {
 }
 
 export function fileName({ id, readings }) {
-  return `Nalmark_${formatMoment(readings, 'yyyyMMdd_HHmmss')}_${id.slice(0, 6)}.jpg`;
+  const when = formatTimestamp(readings).replace(/[-:]/g, '').replace(' ', '_');
+  return `Nalmark_${when}_${id.slice(0, 6)}.jpg`;
 }

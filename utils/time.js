@@ -1,33 +1,39 @@
-import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+export const DAY = 24 * 60 * MINUTE;
 
-/** Formats a moment as the clocks showed it where it happened, wherever the phone is now. */
-export function formatMoment({ at, utcOffsetMin }, pattern) {
-  return format(new UTCDate(at + utcOffsetMin * MINUTE), pattern);
+// A moment is { at, utcOffsetMin }, and a day is YYYY-MM-DD.
+
+/** YYYY-MM-DD HH:mm:ss as the clocks showed it where it happened, wherever the phone is now. */
+export function formatTimestamp({ at, utcOffsetMin }) {
+  return new Date(at + utcOffsetMin * MINUTE).toISOString().slice(0, 19).replace('T', ' ');
 }
 
-export function dayOf(moment) {
-  return formatMoment(moment, 'yyyy-MM-dd');
-}
+export const dayOf = (moment) => formatTimestamp(moment).split(' ')[0];
 
-export function formatTimestamp(moment) {
-  return formatMoment(moment, 'yyyy-MM-dd HH:mm:ss');
+export function formatDayAs(day, pattern, options) {
+  // Noon, which no change to or from summer time moves into another day.
+  return format(parseISO(`${day}T12:00`), pattern, options);
 }
 
 export function formatTimeOfDay(moment, { use24h, seconds = true }, t) {
-  const rest = seconds ? 'mm:ss' : 'mm';
-  if (use24h) return formatMoment(moment, `HH:${rest}`);
-  return t(`stamp.${formatMoment(moment, 'aaa')}`, { time: formatMoment(moment, `h:${rest}`) });
+  const [hour, minute, second] = formatTimestamp(moment).split(' ')[1].split(':');
+  const rest = seconds ? `${minute}:${second}` : minute;
+  if (use24h) return `${hour}:${rest}`;
+  return t(Number(hour) < 12 ? 'stamp.am' : 'stamp.pm', {
+    time: `${Number(hour) % 12 || 12}:${rest}`,
+  });
 }
 
 export function formatUtcOffset(utcOffsetMin) {
-  const sign = utcOffsetMin < 0 ? '-' : '+';
-  return sign + format(new UTCDate(Math.abs(utcOffsetMin) * MINUTE), 'HH:mm');
+  const minutes = Math.abs(utcOffsetMin);
+  const parts = [Math.floor(minutes / 60), minutes % 60].map((part) =>
+    String(part).padStart(2, '0'),
+  );
+  return (utcOffsetMin < 0 ? '-' : '+') + parts.join(':');
 }
 
 /** A time far ahead of the clock means that the clock was set back, so it is not recent either. */
