@@ -7,15 +7,18 @@ import { blobAt, files, putBlob, urlOf } from './disk';
 export const openImages = new Set();
 
 function canvasOf(bitmap, { width, height } = bitmap) {
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d');
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = canvas.getContext('2d', { willReadFrequently: true });
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   return canvas;
 }
 
-const toJpeg = (canvas, quality) => canvas.convertToBlob({ type: 'image/jpeg', quality });
+/** As a data URL, because `toBlob` can wait seconds for the browser to be idle. */
+async function encode(blob, quality, size) {
+  return canvasOf(await createImageBitmap(blob), size).toDataURL('image/jpeg', quality);
+}
 
 /** An image that expo-image can show. The browser applies the EXIF orientation by itself. */
 async function imageOf(blob) {
@@ -30,13 +33,10 @@ export const images = {
   sourceOf: (uri) => urlOf(uri),
   open: async (uri) => imageOf(blobAt(uri)),
   async resize({ blob }, size) {
-    return imageOf(await toJpeg(canvasOf(await createImageBitmap(blob), size), 1));
+    return imageOf(await (await fetch(await encode(blob, 1, size))).blob());
   },
   async toBase64({ blob }, quality) {
-    const reader = new FileReader();
-    reader.readAsDataURL(await toJpeg(canvasOf(await createImageBitmap(blob)), quality));
-    await new Promise((resolve) => reader.addEventListener('load', resolve));
-    return reader.result.split(',')[1];
+    return (await encode(blob, quality)).split(',')[1];
   },
   async averageColor(uri) {
     const dot = canvasOf(await createImageBitmap(blobAt(uri)), { width: 1, height: 1 });

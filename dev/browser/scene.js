@@ -149,7 +149,7 @@ export default async function drawScene({ width, height, front, viewBox = '0 0 1
       preserveAspectRatio="xMidYMid slice">${GRADIENTS}${site}${cones}${person}</svg>`,
   )}`;
   await image.decode();
-  const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d').drawImage(image, 0, 0);
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 });
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  canvas.getContext('2d', { willReadFrequently: true }).drawImage(image, 0, 0);
+  return (await fetch(canvas.toDataURL('image/jpeg', 0.95))).blob();
 }
