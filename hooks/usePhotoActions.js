@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { deletePhotos, sharePhotos } from '../store/libraryActions';
-import { movePhotos } from '../store/photos';
+import { movePhotos } from '../store/photoEdits';
 import useConfirm from './useConfirm';
 
 /**

@@ -4,7 +4,7 @@ import noop from 'lodash/noop';
 import { refreshPermissions, selectAllowed, selectPermission } from './device';
 import { isDiskFull } from './disk';
 import { changeFailed, informed, warned } from './notices';
-import { removeRecords } from './photos';
+import { removeRecords } from './photoEdits';
 
 // What the app does to photos that are in the library. `onProgress` is given a fraction.
 

@@ -1,11 +1,9 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import noop from 'lodash/noop';
 import range from 'lodash/range';
 import { groupByDay } from '../models/gallery';
 import { PAGE_SIZE, isPage } from '../models/photo';
 import { searchTextOf } from '../models/search';
 import { PAGE_PREFIX, suffixesOf } from './database';
-import { changeFailed, informed } from './notices';
 
 // Two, so that the gallery opens full even when the last page has just begun.
 const PAGES_AT_LAUNCH = 2;
@@ -45,10 +43,11 @@ const slice = createSlice({
   },
 });
 
-const { captionHeld, pagesListed, pagesRead, pageWritten } = slice.actions;
+const { pagesListed, pagesRead, pageWritten } = slice.actions;
+export const { captionHeld } = slice.actions;
 export default slice.reducer;
 
-const selectPages = (state) => state.photos.pages;
+export const selectPages = (state) => state.photos.pages;
 
 export const selectAllLoaded = (state) => state.photos.unloaded.length === 0;
 export const selectHasUnreadable = (state) => state.photos.unreadable.length > 0;
@@ -100,7 +99,7 @@ export function loadAllPhotos() {
 }
 
 /** The state changes only after the write, so the screens never show what is not stored. */
-function writePage(number, photos) {
+export function writePage(number, photos) {
   return async (dispatch, getState, { database }) => {
     await database.write(PAGE_PREFIX + number, photos);
     dispatch(pageWritten({ number, photos: Object.freeze(photos) }));
@@ -126,57 +125,4 @@ export function addPhoto(photo) {
       await dispatch(writePage(number, [...(pages[number] ?? []), photo]));
       await database.write('lastPage', number);
     });
-}
-
-/**
- * Replaces each of these records with `change(record)`, or drops it if that is null.
- * Resolves to the records whose page could not be written.
- */
-function rewritePhotos(photos, change, onProgress = noop) {
-  return async (dispatch, getState, { database }) => {
-    const ids = new Set(photos.map(({ id }) => id));
-    const isChosen = ({ id }) => ids.has(id);
-    const left = [];
-
-    async function rewrite(number) {
-      const page = selectPages(getState())[number];
-      const changed = page.map((photo) => (isChosen(photo) ? change(photo) : photo));
-      try {
-        await dispatch(writePage(number, changed.filter(Boolean)));
-      } catch {
-        left.push(...page.filter(isChosen));
-      }
-    }
-
-    const pages = selectPages(getState());
-    const numbers = Object.keys(pages).filter((number) => pages[number].some(isChosen));
-    for (const [index, number] of numbers.entries()) {
-      await database.exclusively(() => rewrite(Number(number)));
-      onProgress((index + 1) / numbers.length);
-    }
-    return left;
-  };
-}
-
-export const removeRecords = (photos, onProgress) => rewritePhotos(photos, () => null, onProgress);
-
-/** Files photos under another project, or none. What is printed on them stays in their records. */
-export function movePhotos(photos, projectId, onProgress) {
-  return async (dispatch) => {
-    const left = await dispatch(
-      rewritePhotos(photos, (photo) => ({ ...photo, projectId }), onProgress),
-    );
-    dispatch(
-      left.length > 0 ? changeFailed() : informed('notices.moved', { count: photos.length }),
-    );
-    return left;
-  };
-}
-
-export function saveCaption(photo, caption) {
-  return async (dispatch) => {
-    const left = await dispatch(rewritePhotos([photo], (stored) => ({ ...stored, caption })));
-    dispatch(captionHeld({ id: photo.id, caption: left.length > 0 ? caption : null }));
-    if (left.length > 0) dispatch(changeFailed());
-  };
 }

@@ -1,3 +1,4 @@
+import { PixelRatio } from 'react-native';
 import { takePicture } from '../../__mocks__/expo-camera';
 import withFaults from '../../dev/withFaults';
 import realServices from '../../services';
@@ -7,9 +8,8 @@ import { watchDevice } from '../../store/device';
 import launch from '../../store/launch';
 import { takeReadings } from '../../store/readings';
 import { watchLocation } from '../../store/sensors';
-import { selectNextShot } from '../../store/shots';
+import { selectFailedShots, selectNextShot, selectQueue } from '../../store/shots';
 import takePhoto from '../../store/takePhoto';
-import { PixelRatio } from 'react-native';
 import { examplePhoto } from './examples';
 import { emit, phone, position } from './phone';
 
@@ -75,6 +75,8 @@ export default async function launchStore({ faultAt = () => null, ...services } 
     dispatch,
     getState,
     notice: () => getState().notices.latest?.title,
+    queue: () => selectQueue(getState()),
+    failed: () => selectFailedShots(getState()),
     readings: () => dispatch(takeReadings('rear')),
     /** Resolves to the shutter's outcome, or to undefined if it is not free again. */
     async shoot(capture = takePicture) {
@@ -86,4 +88,10 @@ export default async function launchStore({ faultAt = () => null, ...services } 
       return outcome;
     },
   };
+}
+
+export async function launchWithFix(options) {
+  const app = await launchStore(options);
+  await sendFix();
+  return app;
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import useT from '../../hooks/useT';
 import { CAPTION_LIMIT } from '../../models/photo';
-import { saveCaption } from '../../store/photos';
+import { saveCaption } from '../../store/photoEdits';
 import TextField from '../TextField';
 
 const TYPING_PAUSE_MS = 700;

@@ -1,7 +1,7 @@
 import { takePicture } from '../../__mocks__/expo-camera';
 import launchStore, {
+  launchWithFix,
   pass,
-  sendFix,
   storePage,
   storedPhotos,
 } from '../../__tests__/support/launchStore';
@@ -9,16 +9,10 @@ import { phone } from '../../__tests__/support/phone';
 import { createRow } from '../../models/project';
 import services from '../../services';
 import { sharePhotos } from '../libraryActions';
-import { movePhotos, saveCaption } from '../photos';
+import { movePhotos, saveCaption } from '../photoEdits';
 import { boardValueChanged, projectActivated, projectCreated, projectDeleted } from '../projects';
 
 const filings = () => storedPhotos().map(({ projectId, number }) => `${projectId} ${number}`);
-
-async function launchWithFix(options) {
-  const app = await launchStore(options);
-  await sendFix();
-  return app;
-}
 
 let app;
 beforeEach(async () => {
