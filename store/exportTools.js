@@ -4,25 +4,22 @@ import { scaleSize } from '../models/picture';
 import { MINUTE } from '../utils/time';
 
 const INLINE_QUALITY = 0.6;
+// About what a plain photo takes at that quality. A first try any larger would be thrown away.
+const BYTES_PER_PIXEL = 0.1;
 const PRINT_TIMEOUT = 5 * MINUTE;
 
-async function encodeAt(image, longSide, images) {
-  const scale = Math.min(1, longSide / Math.max(image.width, image.height));
+/** Scales an image and encodes it, smaller still if it is over its share of the document. */
+async function encodeWithin(image, scale, maxBytes, images) {
   const copy = await images.resize(image, scaleSize(image, scale));
   try {
-    return await images.toBase64(copy, INLINE_QUALITY);
+    const base64 = await images.toBase64(copy, INLINE_QUALITY);
+    const bytes = (base64.length * 3) / 4;
+    if (bytes <= maxBytes) return base64;
+    // A smaller picture packs more detail into each pixel, so aim a little low.
+    return await encodeWithin(copy, Math.sqrt(maxBytes / bytes) * 0.9, maxBytes, images);
   } finally {
     copy.release();
   }
-}
-
-/** A detailed photo is made smaller until it fits its share of the document. */
-async function encodeWithin(image, { longSide, maxBytes }, images) {
-  const base64 = await encodeAt(image, longSide, images);
-  const bytes = (base64.length * 3) / 4;
-  if (bytes <= maxBytes) return base64;
-  const smaller = longSide * Math.sqrt(maxBytes / bytes) * 0.92;
-  return encodeWithin(image, { longSide: smaller, maxBytes }, images);
 }
 
 /** What an export format can do on the phone. It handles one full-size photo at a time. */
@@ -42,10 +39,13 @@ export default function createExportTools(
   return {
     readPhoto: (entry) => withCopy(entry, files.read),
 
-    inlinePhoto: (entry, limits) =>
+    inlinePhoto: (entry, { longSide, maxBytes }) =>
       withCopy(entry, async (copy) => {
         const image = await images.open(copy);
-        return encodeWithin(image, limits, images).finally(() => image.release());
+        const { width, height } = image;
+        const affordable = Math.sqrt(maxBytes / BYTES_PER_PIXEL / (width * height));
+        const scale = Math.min(1, longSide / Math.max(width, height), affordable);
+        return encodeWithin(image, scale, maxBytes, images).finally(() => image.release());
       }),
 
     /** Printing can't be stopped, so one that is given up on is deleted when it ends. */
