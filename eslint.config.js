@@ -17,7 +17,7 @@ module.exports = defineConfig([
   { ignores: ['dev/**', ...JEST_FILES, ...TOOL_FILES], rules: forbid(NO_SERVICES, NO_DEV) },
   { files: ['index.js'], rules: forbid(NO_DEV) },
   {
-    files: ['{fields,exports,models,utils,locales}/*.js'],
+    files: ['{fields,exports,models,utils,locales}/*.js', 'exports/parts/*.js'],
     rules: forbid(NO_SERVICES, NO_DEV, NO_REACT),
   },
   { files: JEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },

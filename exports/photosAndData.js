@@ -10,7 +10,7 @@ export default {
   extension: 'zip',
   mimeType: 'application/zip',
   maxPhotos: 2000,
-  // fflate writes no ZIP64, so the whole file has to stay under 4 GB.
+  // Past 4 GB a ZIP needs ZIP64, which not every reader has.
   maxBytes: 3.5e9,
   bytesFor: (photos) => sumBy(photos, 'bytes'),
 

@@ -13,7 +13,7 @@ export async function press(name) {
   await wait();
 }
 
-export function layOut(element, layout) {
+function layOut(element, layout) {
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...layout } } });
 }
 

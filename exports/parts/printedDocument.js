@@ -20,10 +20,6 @@ const FOOTER = 24;
 // A page exactly as tall as the paper can spill a blank one.
 const SLACK = 4;
 
-export function contentSize({ width, height }) {
-  return { width: width - 2 * MARGIN, height: height - 2 * MARGIN - FOOTER };
-}
-
 /** Deals items onto pages. One whose text would squeeze its photo gets a page to itself. */
 export function fillPages(items, perPage) {
   const pages = [];
@@ -77,7 +73,7 @@ export default function printedDocument(
   }
   .page { width: ${paper.width}pt; height: ${paper.height - SLACK}pt; padding: ${MARGIN}pt ${MARGIN}pt 0; }
   .page + .page { page-break-before: always; }
-  main { height: ${contentSize(paper).height}pt; display: flex; flex-direction: column; }
+  main { height: ${paper.height - 2 * MARGIN - FOOTER}pt; display: flex; flex-direction: column; }
   footer { display: flex; justify-content: space-between; padding-top: 12pt; font-size: 8pt; color: #5e5952; }
   main .tall { max-height: none; }
   .picture { flex: 1; position: relative; }
