@@ -382,7 +382,8 @@ export default {
     },
     unreadable: {
       title: 'Nalmark couldn’t open its data',
-      reason: 'Nothing was deleted. Make sure the phone has free space, then try again.',
+      reason:
+        'Nothing was deleted. Make sure the phone has free space, then retry, or close the app and open it again.',
     },
   },
   notices: {

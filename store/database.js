@@ -25,10 +25,16 @@ function parse(text, isValid) {
 export default function createDatabase(storage) {
   const inOrder = pLimit(1);
   const lastWritten = new Map();
+  const failedReads = new Set();
 
   /** Resolves to the value, to undefined if there is none, or to DAMAGED. */
   async function read(key, isValid) {
-    const text = await storage.get(key);
+    const text = await storage.get(key).catch((error) => {
+      failedReads.add(key);
+      throw error;
+    });
+    // Until the app is reopened, iOS reports a key that it failed to read as absent.
+    if (text == null && failedReads.has(key)) throw new Error(`"${key}" is still unreadable`);
     return text == null ? undefined : parse(text, isValid);
   }
 

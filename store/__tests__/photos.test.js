@@ -5,6 +5,7 @@ import launchStore, {
   storePage,
 } from '../../__tests__/support/launchStore';
 import { phone } from '../../__tests__/support/phone';
+import launch from '../launch';
 import { loadAllPhotos, selectDays, selectHasUnreadable } from '../photos';
 
 const pagesIn = ({ mock }) =>
@@ -66,6 +67,13 @@ describe.each([
     await launchAndShoot();
     expect(pagesIn(AsyncStorage.setItem)).toEqual(['photos:4']);
   });
+});
+
+test('Retry does not take unreadable projects for none', async () => {
+  phone.storage.set('projects', new Error('I/O error'));
+  const app = await launchStore();
+  await app.dispatch(launch());
+  expect(app.getState().device.launch).toBe('unreadable');
 });
 
 test('data from a newer version is refused and left untouched', async () => {
