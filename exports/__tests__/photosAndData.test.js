@@ -1,7 +1,15 @@
+import { crc32 } from 'node:zlib';
 import { strFromU8 } from 'fflate';
 import { parse } from 'papaparse';
 import { phone } from '../../__tests__/support/phone';
-import { MARKUP, savedPhoto, several, unzipped } from '../../__tests__/support/runExport';
+import {
+  ARCHIVE,
+  MARKUP,
+  runExport,
+  savedPhoto,
+  several,
+  unzipped,
+} from '../../__tests__/support/runExport';
 
 async function csvRows(photos) {
   const text = strFromU8((await unzipped(photos))['photos.csv']);
@@ -14,6 +22,12 @@ describe('the ZIP', () => {
     const files = await unzipped(photos);
     const stored = (await csvRows(photos)).map(({ file }) => files[file]);
     expect(stored).toEqual(phone.assets.map(({ bytes }) => bytes));
+  });
+
+  test('a photo’s checksum is the one that an unzipper works out', async () => {
+    const zip = Buffer.from((await runExport(ARCHIVE, several(1))).bytes);
+    const lastDirectoryEntry = zip.lastIndexOf('PK\x01\x02');
+    expect(zip.readUInt32LE(lastDirectoryEntry + 16)).toBe(crc32(phone.assets[0].bytes));
   });
 
   test('the CSV starts with the mark that makes Excel read UTF-8', async () => {
