@@ -42,17 +42,16 @@ function tallestHeight({ rows, board }, fontSize) {
 }
 
 /** The chosen size, or the nearest smaller one at which nothing is cut off. */
-function fittingFontSize(stamp) {
-  let fontSize = FONT_SIZES[stamp.textSize];
-  while (tallestHeight(stamp, fontSize) > MAX_EXTENT) fontSize *= 0.97;
-  return fontSize;
+export function fitStamp(stamp, fontSize = FONT_SIZES[stamp.textSize]) {
+  const height = tallestHeight(stamp, fontSize);
+  if (height > MAX_EXTENT) return fitStamp(stamp, fontSize * 0.97);
+  return { fontSize, height, columns: boardColumns(stamp.board, fontSize) };
 }
 
 /** The block's lengths on a picture with this short side. */
-export function stampMetrics(stamp, shortSide) {
-  const fraction = fittingFontSize(stamp);
-  const fontSize = fraction * shortSide;
-  const columns = boardColumns(stamp.board, fraction);
+export function stampMetrics(fit, shortSide) {
+  const fontSize = fit.fontSize * shortSide;
+  const { columns } = fit;
   return {
     fontSize,
     lineHeight: LINE_HEIGHT * fontSize,
@@ -68,9 +67,8 @@ export function stampMetrics(stamp, shortSide) {
 }
 
 /** The largest short side to draw for, when only `frame` of the picture is free for the block. */
-export function largestShortSide(stamp, frame) {
-  const height = tallestHeight(stamp, fittingFontSize(stamp)) + 2 * MARGIN;
-  return Math.min(frame.width, frame.height / height);
+export function largestShortSide(fit, frame) {
+  return Math.min(frame.width, frame.height / (fit.height + 2 * MARGIN));
 }
 
 /** How far the block can move. `posX` and `posY` are fractions of this. */

@@ -8,7 +8,7 @@ import useLiveReadings from '../../hooks/useLiveReadings';
 import useStampDrag from '../../hooks/useStampDrag';
 import useT from '../../hooks/useT';
 import { filingUnder } from '../../models/project';
-import { largestShortSide, stampMetrics } from '../../models/stampLayout';
+import { fitStamp, largestShortSide, stampMetrics } from '../../models/stampLayout';
 import { selectActiveProject } from '../../store/projects';
 import { selectStampSettings, settingsChanged } from '../../store/settings';
 import { overlayColors } from '../../theme';
@@ -23,9 +23,9 @@ const CORNERS = {
 };
 
 /** Android rounds a font up to whole pixels, which would wrap the preview sooner than the photo. */
-function wholePixelMetrics(stamp, shortSide) {
-  const pixels = stampMetrics(stamp, shortSide).fontSize * PixelRatio.get();
-  return stampMetrics(stamp, pixels < 1 ? 0 : (shortSide * Math.floor(pixels)) / pixels);
+function wholePixelMetrics(fit, shortSide) {
+  const pixels = fit.fontSize * shortSide * PixelRatio.get();
+  return stampMetrics(fit, pixels < 1 ? 0 : (shortSide * Math.floor(pixels)) / pixels);
 }
 
 function spoken({ board, rows }) {
@@ -46,10 +46,8 @@ export default function LiveStamp({ area, pictureShortSide, turn, camera }) {
   const stamp = composeStamp({ readings: useLiveReadings(camera), settings, filing });
 
   const frame = uprightSize(area, turn);
-  const metrics = wholePixelMetrics(
-    stamp,
-    Math.min(pictureShortSide, largestShortSide(stamp, frame)),
-  );
+  const fit = fitStamp(stamp);
+  const metrics = wholePixelMetrics(fit, Math.min(pictureShortSide, largestShortSide(fit, frame)));
   const moveTo = (position) => dispatch(settingsChanged(position));
   const { posX, posY } = settings;
   const drag = useStampDrag({ frame, margin: metrics.margin, turn, posX, posY, onRelease: moveTo });

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { stampMetrics } from '../../models/stampLayout';
+import { fitStamp, stampMetrics } from '../../models/stampLayout';
 import StampBlock from './StampBlock';
 
 /** A stamp at its position in the parent view. Spacers share the free room, so nothing is measured. */
 export default function PlacedStamp({ stamp, shortSide, posX, posY }) {
-  const metrics = stampMetrics(stamp, shortSide);
+  const metrics = stampMetrics(fitStamp(stamp), shortSide);
   return (
     <View style={[StyleSheet.absoluteFill, { padding: metrics.margin }]}>
       <View style={{ flexGrow: posY }} />

@@ -4,7 +4,7 @@ import composeStamp from '../../fields/composeStamp';
 import useLayout from '../../hooks/useLayout';
 import useLiveReadings from '../../hooks/useLiveReadings';
 import useT from '../../hooks/useT';
-import { largestShortSide } from '../../models/stampLayout';
+import { fitStamp, largestShortSide } from '../../models/stampLayout';
 import { selectStampSettings } from '../../store/settings';
 import { radius } from '../../theme';
 import Card from '../Card';
@@ -38,7 +38,7 @@ export default function SampleStamp() {
         {frame && (
           <PlacedStamp
             stamp={stamp}
-            shortSide={largestShortSide(stamp, frame)}
+            shortSide={largestShortSide(fitStamp(stamp), frame)}
             posX={settings.posX}
             posY={settings.posY}
           />

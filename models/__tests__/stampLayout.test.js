@@ -2,19 +2,20 @@ import * as fc from 'fast-check';
 import {
   blockOffset,
   draggedPosition,
+  fitStamp,
   freeTravel,
   largestShortSide,
   stampMetrics,
 } from '../stampLayout';
 
-const stampOf = (textSize, ...texts) => ({ textSize, rows: texts.map((text) => ({ text })) });
+const fitOf = (textSize, ...texts) => fitStamp({ textSize, rows: texts.map((text) => ({ text })) });
 
 test.each([
   ['S', 66],
   ['M', 84],
   ['L', 102],
 ])('size %s is %d px on a short side of 3000', (textSize, pixels) => {
-  expect(stampMetrics(stampOf(textSize, '2027-01-07'), 3000).fontSize).toBeCloseTo(pixels);
+  expect(stampMetrics(fitOf(textSize, '2027-01-07'), 3000).fontSize).toBeCloseTo(pixels);
 });
 
 test('a block as wide as its frame keeps its place across when dragged', () => {
@@ -37,8 +38,8 @@ test('the block stays inside any frame, at any size and after any drag', () => {
   });
 
   const staysInside = ({ frame, from, movement, textSize, lengths }) => {
-    const stamp = stampOf(textSize, ...lengths.map((length) => '가'.repeat(length)));
-    const metrics = stampMetrics(stamp, Math.min(frame.height, largestShortSide(stamp, frame)));
+    const fit = fitOf(textSize, ...lengths.map((length) => '가'.repeat(length)));
+    const metrics = stampMetrics(fit, Math.min(frame.height, largestShortSide(fit, frame)));
     const { fontSize, lineHeight, paddingX, paddingY, maxWidth, margin } = metrics;
 
     // A Hangul syllable is one em wide.
