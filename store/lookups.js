@@ -2,8 +2,13 @@ import { addressEntry, needsAddress } from '../models/addressCache';
 import { needsWeather, weatherEntry } from '../models/weatherCache';
 import inTime from '../utils/inTime';
 import { MINUTE, SECOND, isRecent } from '../utils/time';
-import { selectSystemLanguage } from './device';
-import { lookupFailed, lookupStarted, lookupSucceeded, selectFix } from './readings';
+import {
+  lookupFailed,
+  lookupStarted,
+  lookupSucceeded,
+  selectCacheRequest,
+  selectFix,
+} from './readings';
 import { selectLanguage } from './settings';
 
 // Long, because a geocoder call can't be cancelled and a second would only queue behind it.
@@ -41,12 +46,11 @@ function lookUpIfDue(kind) {
   return async (dispatch, getState, services) => {
     const state = getState();
     const now = Date.now();
-    const request = {
+    const request = selectCacheRequest(state, {
       fix: selectFix(state, now),
-      language: selectLanguage(state),
-      systemLanguage: selectSystemLanguage(state),
       now,
-    };
+      language: selectLanguage(state),
+    });
     if (!isDue(kind, state, request)) return;
 
     dispatch(lookupStarted({ kind, now }));

@@ -76,10 +76,15 @@ export function selectFix(state, now) {
   return fix.coarse === selectCoarseOnly(state) ? fix : null;
 }
 
+/** What the caches are asked, when they are read and when they are filled. */
+export function selectCacheRequest(state, { fix, now, language }) {
+  return { fix, now, language, systemLanguage: selectSystemLanguage(state) };
+}
+
 /** A fix with the address and weather that are already known for it. Nothing is waited for. */
 export function selectPlace(state, { fix, now, fields, language }) {
   const { caches } = state.readings;
-  const request = { fix, now, language, systemLanguage: selectSystemLanguage(state) };
+  const request = selectCacheRequest(state, { fix, now, language });
   return {
     fix,
     address: fix && fields.address ? findAddress(caches.address, request) : null,
